@@ -1,0 +1,31 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import { useImageSource } from '@/hooks/use-image-source';
+import { useTheme } from '@/hooks/use-theme';
+
+type PhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'> & {
+  /** A photo URL from the API, or a local file's URI. */
+  url: string;
+  size?: 'small';
+  /** Read by screen readers. Without it the photo is decorative. */
+  label?: string;
+};
+
+export function Photo({ url, size, label, style, ...imageProps }: PhotoProps): ReactNode {
+  const { colors } = useTheme();
+  const source = useImageSource(url, size);
+
+  return (
+    <Image
+      source={source}
+      recyclingKey={url}
+      cachePolicy="memory-disk"
+      draggable={false}
+      accessible={label !== undefined}
+      accessibilityLabel={label ?? ''}
+      style={[{ backgroundColor: colors.border }, style]}
+      {...imageProps}
+    />
+  );
+}

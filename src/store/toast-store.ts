@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+export type ToastOptions = {
+  message: string;
+  action?: { label: string; onPress: () => void };
+};
+
+export type Toast = ToastOptions & { id: number };
+
+type ToastState = { toast: Toast | null; modalHostCount: number };
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, modalHostCount: 0 }));
+
+let lastToastId = 0;
+
+/** Shows a toast in place of the current one. */
+export function showToast(options: ToastOptions): void {
+  lastToastId += 1;
+  useToastStore.setState({ toast: { ...options, id: lastToastId } });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+/** Records that an open modal draws the toasts, and returns the function that undoes it. */
+export function registerModalHost(): () => void {
+  useToastStore.setState((state) => ({ modalHostCount: state.modalHostCount + 1 }));
+  return () => useToastStore.setState((state) => ({ modalHostCount: state.modalHostCount - 1 }));
+}
