@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+
+// The Python virtual environment has thousands of files that Metro would crawl and watch.
+config.resolver.blockList.push(new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`));
+
+module.exports = config;
