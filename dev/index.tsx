@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import { AppRoot } from '@/app-root';
+import { createContainer } from '@/container';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { createPreviewServices } from './stand-ins/preview-services';
+
+const { services, device } = createPreviewServices(window.wagalongOptions);
+const container = createContainer(services);
+
+window.wagalongDevice = device;
+
+function PreviewApp(): ReactNode {
+  return <AppRoot container={container} />;
+}
+
+registerRootComponent(PreviewApp);
