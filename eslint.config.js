@@ -109,6 +109,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires a destructured first parameter, even in a fixture that uses no other.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);
