@@ -1,5 +1,5 @@
-import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
 import type { TextStyle } from 'react-native';
 
 const lightColors = {

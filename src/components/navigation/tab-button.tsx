@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { CountBadge, DotBadge } from '@/components/ui/count-badge';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { MAX_FIXED_FONT_SCALE, sizes } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 type TabButtonProps = {
   label: string;
@@ -55,6 +55,13 @@ export function TabButton({
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minWidth: sizes.touchTarget },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
   badge: { position: 'absolute', top: 1, left: '56%', height: 20, justifyContent: 'center' },
 });

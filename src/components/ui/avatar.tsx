@@ -9,7 +9,7 @@ import { type ColorToken, radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const RING_WIDTH = 2;
-const FACE_SCALE = 0.86;
+const FACE_SCALE = 0.92;
 
 export type AvatarDog = { id: string; name: string; photo_url?: string | null };
 

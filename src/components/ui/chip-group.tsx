@@ -14,6 +14,8 @@ type CommonProps<Value> = {
   hideLabel?: boolean;
   options: readonly ChipOption<Value>[];
   error?: string;
+  /** Lays the chips out in an even grid, for options that would leave one alone on a row. */
+  twoColumns?: boolean;
 };
 
 type ChipGroupProps<Value> = CommonProps<Value> & {
@@ -60,6 +62,7 @@ function ChipList<Value>({
   hideLabel = false,
   options,
   error,
+  twoColumns = false,
   chipRole,
   isSelected,
   onPress,
@@ -79,7 +82,7 @@ function ChipList<Value>({
             icon={option.icon}
             selected={isSelected(option.value)}
             onPress={() => onPress(option.value)}
-            style={styles.chip}
+            style={[styles.chip, twoColumns && styles.halfWidthChip]}
           />
         ))}
       </View>
@@ -96,4 +99,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   chip: { flexGrow: 1 },
+  halfWidthChip: { flexBasis: '40%' },
 });

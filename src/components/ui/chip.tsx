@@ -38,7 +38,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.touchTarget, style]}
     >
-      <View style={[styles.pill, pillColors]}>
+      <View style={[styles.pill, icon && styles.pillWithIcon, pillColors]}>
         {icon && <Icon name={icon} size={16} color={labelColor} />}
         <AppText variant="calloutStrong" color={labelColor} style={styles.label}>
           {label}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  pillWithIcon: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

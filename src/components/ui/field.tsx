@@ -36,15 +36,11 @@ export function Field({
       ) : null}
       {children}
       {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="captionStrong"
-          color="danger"
-          style={styles.inset}
-        >
-          {error}
-        </AppText>
+        <View aria-live="polite">
+          <AppText role="alert" variant="captionStrong" color="danger" style={styles.inset}>
+            {error}
+          </AppText>
+        </View>
       ) : null}
       {hint && !error ? (
         <AppText variant="caption" color="textSecondary" style={styles.inset}>

@@ -102,6 +102,7 @@ export function SheetPanel({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <View style={styles.header}>
@@ -138,6 +139,7 @@ const styles = StyleSheet.create({
   },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
   handle: { width: 40, height: 5, borderRadius: radii.pill },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
   illustration: { alignItems: 'center' },

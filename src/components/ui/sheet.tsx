@@ -10,11 +10,13 @@ export type SheetProps = Omit<SheetPanelProps, 'onHidden'> & {
   onClosed?: () => void;
 };
 
-export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactNode {
-  const { visible, title, onClose } = panelProps;
-  // The modal stays presented after `visible` turns false, until the panel has slid out.
-  const [isPresented, setIsPresented] = useState(visible);
-  if (visible && !isPresented) setIsPresented(true);
+export function Sheet(props: SheetProps): ReactNode {
+  const { visible, onClose, onClosed } = props;
+  // The last visible content stays presented until the panel has slid out, so a caller may clear
+  // the data behind it at the same time as `visible`.
+  const [presentedProps, setPresentedProps] = useState<SheetProps | null>(null);
+  if (visible && props !== presentedProps) setPresentedProps(props);
+  const isPresented = presentedProps !== null;
 
   // Only iOS dismisses a modal asynchronously and reports it through `onDismiss`.
   const reportsDismissal = Platform.OS === 'ios';
@@ -27,7 +29,7 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactNode {
 
   return (
     <Modal
-      aria-label={title}
+      aria-label={presentedProps?.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,7 +38,13 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactNode {
       onDismiss={reportsDismissal ? onClosed : undefined}
     >
       <GestureHandlerRootView style={styles.root}>
-        <SheetPanel {...panelProps} onHidden={() => setIsPresented(false)} />
+        {isPresented && (
+          <SheetPanel
+            {...presentedProps}
+            visible={visible}
+            onHidden={() => setPresentedProps(null)}
+          />
+        )}
         <ModalToastHost />
       </GestureHandlerRootView>
     </Modal>

@@ -65,9 +65,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.xl,
   },
-  withAction: { paddingRight: spacing.sm },
+  withAction: { paddingRight: spacing.md },
   // Taps pass through to the content below.
   withoutAction: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.xs },
-  action: { maxWidth: 160, borderRadius: radii.lg },
+  action: { maxWidth: 160, paddingHorizontal: spacing.md, borderRadius: radii.lg },
 });

@@ -14,7 +14,7 @@ import {
  * and while the screen is out of focus.
  */
 export function useAnimationLoop(durationMs: number): SharedValue<number> {
-  // `useIsFocused` throws outside a navigator, where the root error boundary renders.
+  // `useIsFocused` would throw outside a navigator and re-render on each focus change.
   const navigation = use(NavigationContext);
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
