@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wagalong.models.base import Base, DogReference
+
+
+class Skip(Base):
+    __tablename__ = "skips"
+
+    dog_id: Mapped[DogReference] = mapped_column(primary_key=True)
+    skipped_dog: Mapped[DogReference] = mapped_column(primary_key=True, index=True)
+    until: Mapped[datetime] = mapped_column(index=True)

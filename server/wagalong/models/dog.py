@@ -1,0 +1,51 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wagalong.models.base import Base, DogReference, PrimaryKey, UserReference
+from wagalong.models.media import build_media_url
+
+
+class DogSize(StrEnum):
+    SMALL = auto()
+    MEDIUM = auto()
+    LARGE = auto()
+
+
+class Dog(Base):
+    __tablename__ = "dogs"
+    __table_args__ = (Index(None, "home_cell", "id"),)
+
+    id: Mapped[PrimaryKey]
+    owner_id: Mapped[UserReference] = mapped_column(unique=True)
+    name: Mapped[str]
+    breed: Mapped[str | None]
+    birth_date: Mapped[date | None]
+    size: Mapped[DogSize]
+    temperament: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    bio: Mapped[str | None]
+    photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), unique=True
+    )
+    home_cell: Mapped[int | None]
+    created_at: Mapped[datetime]
+
+    @property
+    def photo_url(self) -> str | None:
+        return build_media_url(self.photo_id) if self.photo_id else None
+
+
+class DogNameWord(Base):
+    """The search index: one row per normalised word of a dog's name."""
+
+    __tablename__ = "dog_name_words"
+    __table_args__ = (Index(None, "word", "dog_id"), Index(None, "home_cell", "word", "dog_id"))
+
+    dog_id: Mapped[DogReference] = mapped_column(primary_key=True)
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # A copy of Dog.home_cell.
+    home_cell: Mapped[int | None]
