@@ -1,0 +1,129 @@
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Integer, Select, and_, any_, delete, literal, or_, select, true, union
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from wagalong.alerts.schemas import WagAlertView
+from wagalong.context import Context, Runtime, open_context
+from wagalong.geo import Position, build_distance_km, list_cells_near_position
+from wagalong.models.dog import Dog
+from wagalong.models.user import AlertScope, User
+from wagalong.models.wag import WagAlert, WagStatus
+from wagalong.pagination import Page, Paginator
+from wagalong.push import PushNotification, notify_user
+from wagalong.visibility import (
+    PIN_POSITION,
+    Viewer,
+    ViewerDog,
+    ViewerStatus,
+    build_viewer_position,
+    is_in_pack_of,
+    is_pin_visible_to,
+    select_pack_member_ids,
+    select_wagging_ids_near,
+)
+
+ALERT_INTERVAL = timedelta(hours=2)
+
+Recipient = aliased(User, name="recipient")
+
+
+def build_notification(dog: Dog) -> PushNotification:
+    return PushNotification(
+        title=f"{dog.name} is Wagging!",
+        body="Out and ready to play. Tap to see where.",
+        route=f"/map?dogId={dog.id}",
+    )
+
+
+def select_alert_pairs(now: datetime) -> Select[UUID, UUID]:
+    """Each (Wagging dog id, recipient id) that visibility, scope and radius allow."""
+    viewer = Viewer(ViewerDog.id, build_viewer_position(now))
+    is_in_scope = or_(
+        Recipient.alert_scope == AlertScope.ALL,
+        and_(Recipient.alert_scope == AlertScope.PACK, is_in_pack_of(ViewerDog.id)),
+    )
+    # NULL for a recipient without a position, to whom the radius does not apply.
+    is_in_radius = build_distance_km(viewer.position, PIN_POSITION) <= Recipient.alert_radius_km
+    return (
+        select(Dog.id, Recipient.id)
+        .join_from(Dog, User)
+        .join_from(Dog, WagStatus)
+        .join(ViewerDog, true())
+        .join(ViewerStatus, ViewerStatus.dog_id == ViewerDog.id)
+        .join(Recipient, Recipient.id == ViewerDog.owner_id)
+        .where(
+            is_pin_visible_to(viewer, now),
+            is_in_scope,
+            is_in_radius.is_not(False),
+            Recipient.suspended_at.is_(None),
+        )
+    )
+
+
+async def send_wag_alerts(runtime: Runtime, dog: Dog, position: Position) -> None:
+    """Runs after the response, so it opens its own context."""
+    async with open_context(runtime) as context:
+        user_ids = await claim_recipients(context, dog, position)
+        await context.session.commit()
+    notification = build_notification(dog)
+    for user_id in user_ids:
+        await notify_user(runtime.push_sender, user_id, notification)
+
+
+async def claim_recipients(context: Context, dog: Dog, position: Position) -> Sequence[UUID]:
+    """One upsert enforces ALERT_INTERVAL under concurrent switches and across processes."""
+    nearby_cells = literal(list_cells_near_position(position), ARRAY(Integer))
+    candidate_ids = union(
+        select_pack_member_ids(dog.id),
+        select_wagging_ids_near(position),
+        select(Dog.id).where(Dog.home_cell == any_(nearby_cells)).correlate(None),
+    )
+    alerts = (
+        select_alert_pairs(context.now)
+        .add_columns(literal(context.now))
+        .where(Dog.id == dog.id, ViewerDog.id.in_(candidate_ids))
+        # Concurrent upserts lock their rows in the same order.
+        .order_by(Recipient.id)
+    )
+    user_ids = await context.session.scalars(
+        insert(WagAlert)
+        .from_select(["dog_id", "user_id", "sent_at"], alerts)
+        .on_conflict_do_update(
+            index_elements=[WagAlert.dog_id, WagAlert.user_id],
+            set_={"sent_at": context.now},
+            where=WagAlert.sent_at <= context.now - ALERT_INTERVAL,
+        )
+        .returning(WagAlert.user_id)
+    )
+    return user_ids.all()
+
+
+async def list_alerts(context: Context, dog: Dog, paginator: Paginator) -> Page[WagAlertView]:
+    """The recent alerts whose conditions still hold."""
+    statement = (
+        select_alert_pairs(context.now)
+        .add_columns(Dog, WagAlert.sent_at)
+        .join(WagAlert, and_(WagAlert.dog_id == Dog.id, WagAlert.user_id == Recipient.id))
+        .where(Recipient.id == dog.owner_id, WagAlert.sent_at > context.now - ALERT_INTERVAL)
+    )
+    result = await context.session.execute(
+        paginator.select_newest_first(statement, WagAlert.sent_at, WagAlert.dog_id)
+    )
+    return paginator.build_page(
+        result.all(),
+        get_key=lambda row: (row.sent_at, row.Dog.id),
+        build_item=lambda row: WagAlertView(
+            **vars(build_notification(row.Dog)), dog_id=row.Dog.id, sent_at=row.sent_at
+        ),
+    )
+
+
+async def delete_expired_alerts(context: Context) -> None:
+    await context.session.execute(
+        delete(WagAlert).where(WagAlert.sent_at <= context.now - ALERT_INTERVAL)
+    )
+    await context.session.commit()

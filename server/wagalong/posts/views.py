@@ -1,0 +1,52 @@
+from typing import Any
+
+from sqlalchemy import Row, Select, select
+
+from wagalong.context import Context
+from wagalong.models.dog import Dog
+from wagalong.models.media import Media, build_media_url
+from wagalong.models.post import Post
+from wagalong.pagination import Page, Paginator
+from wagalong.posts.schemas import PostView
+from wagalong.visibility import is_in_pack_of
+
+
+def select_posts(viewer: Dog) -> Select[*tuple[Any, ...]]:
+    """The rows that build_post_view reads."""
+    return (
+        select(
+            Post, Dog, Media.width, Media.height, is_in_pack_of(viewer.id).label("is_pack_member")
+        )
+        .join_from(Post, Dog)
+        .join(Media, Media.id == Post.image_id)
+    )
+
+
+def build_post_view(row: Row[*tuple[Any, ...]]) -> PostView:
+    post = row.Post
+    return PostView(
+        id=post.id,
+        client_id=post.client_id,
+        dog_id=post.dog_id,
+        dog=row.Dog,
+        is_pack_member=row.is_pack_member,
+        image_url=build_media_url(post.image_id),
+        image_width=row.width,
+        image_height=row.height,
+        caption=post.caption,
+        hashtags=post.hashtags,
+        created_at=post.created_at,
+    )
+
+
+async def load_post_page(
+    context: Context, statement: Select[*tuple[Any, ...]], paginator: Paginator
+) -> Page[PostView]:
+    result = await context.session.execute(
+        paginator.select_newest_first(statement, Post.created_at, Post.id)
+    )
+    return paginator.build_page(
+        result.all(),
+        get_key=lambda row: (row.Post.created_at, row.Post.id),
+        build_item=build_post_view,
+    )
