@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AuthLink } from '@/components/auth/auth-link';
+import { AuthPage } from '@/components/auth/auth-page';
+import { CredentialsForm } from '@/components/auth/credentials-form';
+
+export default function SignUpScreen(): ReactNode {
+  return (
+    <AuthPage title="Join the fun" subtitle="Find playmates for your dog on Wagalong.">
+      <CredentialsForm mode="sign-up" />
+      <AuthLink
+        prompt="Have an account?"
+        label="Sign in"
+        onPress={() => router.dismissTo('/sign-in')}
+      />
+    </AuthPage>
+  );
+}

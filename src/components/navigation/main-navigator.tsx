@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useNotifications } from '@/hooks/use-notifications';
+
+/** Mounted for as long as an owner with a dog is signed in. App-wide hooks and sheets go here. */
+export function MainNavigator(): ReactNode {
+  useNotifications();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

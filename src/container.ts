@@ -1,0 +1,14 @@
+import type { Services } from '@/lib/services';
+import { type Core, createCore } from '@/store/core';
+
+/** The app's long-lived objects, shared by the screens and the background location task. */
+export type Container = Core;
+
+export function createContainer(services: Services): Container {
+  const core = createCore(services);
+  const container: Container = {
+    ...core,
+  };
+  void core.session.restore();
+  return container;
+}

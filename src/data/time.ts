@@ -1,0 +1,46 @@
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** For example "1 year" or "3 weeks". Hermes has no `Intl.PluralRules`. */
+export function formatCount(count: number, unit: string): string {
+  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+}
+
+/** Parses `YYYY-MM-DD` as local midnight. `new Date(date)` would use UTC and shift the day. */
+export function parseCalendarDate(date: string): Date {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day);
+}
+
+/** Formats the local day as `YYYY-MM-DD`. */
+export function formatCalendarDate(date: Date): string {
+  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return parts.map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+/** The number of local midnights between `start` and `end`. */
+export function countCalendarDays(start: Date, end: Date): number {
+  const startDay = Date.UTC(start.getFullYear(), start.getMonth(), start.getDate());
+  const endDay = Date.UTC(end.getFullYear(), end.getMonth(), end.getDate());
+  return (endDay - startDay) / DAY_MS;
+}
+
+/** For example "14 May 2024". */
+export function formatDate(date: Date): string {
+  return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
+}
+
+/** Formats an ISO timestamp relative to `now`. Hermes has no `Intl.RelativeTimeFormat`. */
+export function formatRelativeTime(timestamp: string, now: Date): string {
+  const date = new Date(timestamp);
+  const minutes = Math.floor((now.getTime() - date.getTime()) / MINUTE_MS);
+  if (minutes < 1) return 'Just now';
+  if (minutes < 60) return `${minutes} min ago`;
+
+  const days = countCalendarDays(date, now);
+  if (days === 0) return `${Math.floor(minutes / 60)} h ago`;
+  if (days === 1) return 'Yesterday';
+  if (days < 7) return `${days} days ago`;
+  if (days < 35) return `${formatCount(Math.floor(days / 7), 'week')} ago`;
+  return formatDate(date);
+}

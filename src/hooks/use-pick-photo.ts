@@ -1,0 +1,26 @@
+import { useContainer } from '@/hooks/use-container';
+import type { LocalPhoto, PhotoSource } from '@/lib/services';
+import { showToast } from '@/store/toast-store';
+
+const DENIED_MESSAGES: Record<PhotoSource, string> = {
+  camera: 'Allow camera access to take a photo.',
+  gallery: 'Allow photo access to choose a picture.',
+};
+
+/** The returned function resolves to null when no photo was picked, and explains a failure. */
+export function usePickPhoto(): (source: PhotoSource) => Promise<LocalPhoto | null> {
+  const { photos, system } = useContainer().services;
+
+  return async (source) => {
+    const result = await photos.pickPhoto(source).catch(() => null);
+    if (result === null) {
+      showToast({ message: 'We couldn’t get that photo. Please try another.' });
+    } else if (result.status === 'denied') {
+      showToast({
+        message: DENIED_MESSAGES[source],
+        action: { label: 'Open settings', onPress: () => void system.openSettings() },
+      });
+    }
+    return result?.status === 'picked' ? result.photo : null;
+  };
+}

@@ -1,0 +1,44 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+type Cursor = string | undefined;
+
+/** The cached form of a paged list. */
+export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
+
+function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Options for `useInfiniteQuery`, whose `data` is then the items of all loaded pages. */
+export function createPagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<{ data: Page<Item> }>,
+): UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor> {
+  return {
+    queryKey,
+    queryFn: async ({ pageParam }) => (await fetchPage(pageParam)).data,
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next_cursor,
+    select: flattenPages,
+  };
+}
+
+/** An updater for `setQueryData` that applies `updateItems` to each loaded page. */
+export function updatePages<Item>(
+  updateItems: (items: Item[], pageIndex: number) => Item[],
+): (data: Pages<Item> | undefined) => Pages<Item> | undefined {
+  return (data) =>
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })),
+    };
+}

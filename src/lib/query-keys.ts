@@ -1,0 +1,27 @@
+/**
+ * The key prefix of each API resource. A query appends its parameters, as in
+ * `[...queryKeys.dog, dogId]`, and invalidating the prefix reaches all of them.
+ */
+export const queryKeys = {
+  me: ['me'],
+  badges: ['badges'],
+  dog: ['dog'],
+  dogSearch: ['dog-search'],
+  deck: ['deck'],
+  pack: ['pack'],
+  packRequests: ['pack-requests'],
+  blocks: ['blocks'],
+  wag: ['wag'],
+  mapPins: ['map-pins'],
+  alerts: ['alerts'],
+  /** The list. Append a dog's id for the conversation with that dog. */
+  conversations: ['conversations'],
+  messages: ['messages'],
+  /** The prefix of the three post lists below. */
+  posts: ['posts'],
+  feed: ['posts', 'feed'],
+  dogPosts: ['posts', 'dog'],
+  hashtagPosts: ['posts', 'hashtag'],
+  feedback: ['feedback'],
+  inviter: ['inviter'],
+} as const;
