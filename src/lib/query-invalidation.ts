@@ -19,6 +19,7 @@ const PACK_DEPENDENT_KEYS: QueryKey[] = [
   queryKeys.mapPins,
   queryKeys.dog,
   queryKeys.dogSearch,
+  queryKeys.deckPreview,
   queryKeys.conversations,
   queryKeys.posts,
 ];

@@ -8,6 +8,7 @@ export const queryKeys = {
   dog: ['dog'],
   dogSearch: ['dog-search'],
   deck: ['deck'],
+  deckPreview: ['deck-preview'],
   pack: ['pack'],
   packRequests: ['pack-requests'],
   blocks: ['blocks'],
