@@ -31,11 +31,12 @@ ALERT_INTERVAL = timedelta(hours=2)
 Recipient = aliased(User, name="recipient")
 
 
-def build_notification(dog: Dog) -> PushNotification:
+def build_notification(dog: Dog, sent_at: datetime) -> PushNotification:
+    """`sent_at` makes the route unique, so the app can recognise an alert that it has shown."""
     return PushNotification(
         title=f"{dog.name} is Wagging!",
         body="Out and ready to play. Tap to see where.",
-        route=f"/map?dogId={dog.id}",
+        route=f"/map?dogId={dog.id}&sentAt={int(sent_at.timestamp())}",
     )
 
 
@@ -69,7 +70,7 @@ async def send_wag_alerts(runtime: Runtime, dog: Dog, position: Position) -> Non
     async with open_context(runtime) as context:
         user_ids = await claim_recipients(context, dog, position)
         await context.session.commit()
-    notification = build_notification(dog)
+    notification = build_notification(dog, context.now)
     for user_id in user_ids:
         await notify_user(runtime.push_sender, user_id, notification)
 
@@ -117,7 +118,7 @@ async def list_alerts(context: Context, dog: Dog, paginator: Paginator) -> Page[
         result.all(),
         get_key=lambda row: (row.sent_at, row.Dog.id),
         build_item=lambda row: WagAlertView(
-            **vars(build_notification(row.Dog)), dog_id=row.Dog.id, sent_at=row.sent_at
+            **vars(build_notification(row.Dog, row.sent_at)), dog_id=row.Dog.id, sent_at=row.sent_at
         ),
     )
 

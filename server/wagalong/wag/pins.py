@@ -24,8 +24,10 @@ from wagalong.wag.schemas import Pin
 SORT_KEY = TypeAdapter(tuple[bool, float, UUID])
 
 
-async def list_pins(context: Context, dog: Dog, paginator: Paginator) -> Page[Pin]:
-    """Pack members first, then the nearest."""
+async def list_pins(
+    context: Context, dog: Dog, paginator: Paginator, pin_dog_id: UUID | None
+) -> Page[Pin]:
+    """Pack members first, then the nearest. `pin_dog_id` restricts the list to that dog."""
     position = await get_viewer_position(context, dog.id)
     viewer = build_viewer(dog.id, position)
     candidate_ids = select_pack_member_ids(dog.id)
@@ -44,6 +46,8 @@ async def list_pins(context: Context, dog: Dog, paginator: Paginator) -> Page[Pi
         .order_by(*sort_key)
         .limit(paginator.fetch_limit)
     )
+    if pin_dog_id is not None:
+        statement = statement.where(Dog.id == pin_dog_id)
     if last_key := paginator.decode_cursor(SORT_KEY):
         statement = statement.where(tuple_(*sort_key) > last_key)
     result = await context.session.execute(statement)

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter, BackgroundTasks
 
 from wagalong.alerts.service import send_wag_alerts
@@ -53,5 +55,7 @@ async def update_wag_location(
 
 
 @router.get("/map/pins")
-async def list_pins(context: RequestContext, dog: CurrentDog, paginator: LargePaging) -> Page[Pin]:
-    return await pins.list_pins(context, dog, paginator)
+async def list_pins(
+    context: RequestContext, dog: CurrentDog, paginator: LargePaging, dog_id: UUID | None = None
+) -> Page[Pin]:
+    return await pins.list_pins(context, dog, paginator, dog_id)
