@@ -50,7 +50,7 @@ export const DEFAULT_DEVICE_STATE: Omit<DeviceState, 'position'> = {
   pushToken: null,
   foregroundPermission: 'undetermined',
   backgroundPermission: 'undetermined',
-  notificationPermission: 'undetermined',
+  notificationPermission: 'granted',
   cameraPermission: 'undetermined',
   foregroundAnswer: 'granted',
   backgroundAnswer: 'granted',

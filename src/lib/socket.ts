@@ -11,6 +11,7 @@ export type SocketEvents = ServerEvents & { connect: undefined; disconnect: unde
 export interface AppSocket {
   /** Opens the connection of one sign-in. The returned function closes it. */
   openConnection(token: string): Unsubscribe;
+  isConnected(): boolean;
   /** The subscription outlives reconnects and sign-ins. */
   subscribe<Event extends keyof SocketEvents>(
     event: Event,
@@ -82,6 +83,7 @@ export function createSocket(options: SocketOptions): AppSocket {
 
   return {
     openConnection,
+    isConnected: () => activeSocket?.connected ?? false,
     subscribe(event, listener) {
       const subscription: Subscription = { event, listener };
       subscriptions.add(subscription);

@@ -1,0 +1,40 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { listPins } from '@/api/sdk.gen';
+import type { Pin } from '@/api/types.gen';
+import { deduplicatePins } from '@/data/pins';
+import { useIsLive } from '@/hooks/use-is-live';
+import { createPagedQuery } from '@/lib/pagination';
+import { queryKeys } from '@/lib/query-keys';
+
+const SUMMARY_REFETCH_INTERVAL_MS = 30_000;
+
+export interface PinsResult {
+  /** Empty unless the pins are known to be current. */
+  pins: Pin[];
+  query: UseInfiniteQueryResult<Pin[]>;
+}
+
+/** Polls while the screen is focused: no event reports a move, or a dog outside the Pack. */
+export function usePins(refetchIntervalMs: number): PinsResult {
+  const isLive = useIsLive();
+  const isFocused = useIsFocused();
+  const query = useInfiniteQuery({
+    ...createPagedQuery(queryKeys.mapPins, (cursor) => listPins({ query: { cursor } })),
+    refetchInterval: isFocused && refetchIntervalMs,
+  });
+  const { refetch } = query;
+  useEffect(() => {
+    if (isFocused) void refetch({ cancelRefetch: false });
+  }, [isFocused, refetch]);
+
+  const pins = isLive && query.isSuccess ? deduplicatePins(query.data) : [];
+  return { pins, query };
+}
+
+/** The dogs on the Map: Pack members first, then the nearest. */
+export function useLivePins(): Pin[] {
+  return usePins(SUMMARY_REFETCH_INTERVAL_MS).pins;
+}
