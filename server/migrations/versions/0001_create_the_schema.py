@@ -59,6 +59,7 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=False),
         sa.Column("height", sa.Integer(), nullable=False),
         sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"
@@ -66,6 +67,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_media_removed", "media", ["id"], unique=False, postgresql_where=sa.text("is_removed")
+    )
     op.create_index(
         "ix_media_unattached",
         "media",
@@ -511,6 +515,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_media_unattached", table_name="media", postgresql_where=sa.text("NOT is_attached")
     )
+    op.drop_index("ix_media_removed", table_name="media", postgresql_where=sa.text("is_removed"))
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")

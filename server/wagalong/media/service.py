@@ -71,7 +71,7 @@ async def get_readable_path(
     if account.dog is not None:
         is_readable = or_(is_readable, has_parent_visible_to(account.dog.id))
     readable_id = await context.session.scalar(
-        select(Media.id).where(Media.id == media_id, is_readable)
+        select(Media.id).where(Media.id == media_id, ~Media.is_removed, is_readable)
     )
     path = storage.get_file_path(context.runtime.settings.media_directory, media_id, size)
     if readable_id is None or not path.is_file():
@@ -100,8 +100,7 @@ async def delete_media_files(context: Context, media_ids: list[UUID]) -> None:
 
 
 async def delete_unattached_media(context: Context) -> None:
-    media_ids = await delete_media_rows(
-        context, ~Media.is_attached, Media.created_at <= context.now - UNATTACHED_RETENTION
-    )
+    is_abandoned = ~Media.is_attached & (Media.created_at <= context.now - UNATTACHED_RETENTION)
+    media_ids = await delete_media_rows(context, or_(is_abandoned, Media.is_removed))
     await context.session.commit()
     await delete_media_files(context, media_ids)
