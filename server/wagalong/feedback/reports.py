@@ -1,10 +1,10 @@
 """Copies reported text, so that deleting the content does not erase the evidence."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 
 from wagalong.chat.queries import is_conversation_between
 from wagalong.context import Context
-from wagalong.errors import ErrorCode, NotFoundError
+from wagalong.errors import ErrorCode, InvalidFieldError, NotFoundError
 from wagalong.feedback.schemas import ReportInput
 from wagalong.models.block import Block
 from wagalong.models.chat import Conversation, Message
@@ -14,7 +14,7 @@ from wagalong.models.post import Post
 from wagalong.models.user import User
 from wagalong.models.wag import WagStatus
 from wagalong.viewers import build_viewer, get_viewer_position
-from wagalong.visibility import is_pin_visible_to
+from wagalong.visibility import has_blocked, is_pin_visible_to, is_suspended
 
 COPIED_MESSAGE_COUNT = 50
 
@@ -23,6 +23,8 @@ async def attach_report(
     context: Context, feedback: Feedback, reporter: Dog, report: ReportInput
 ) -> None:
     """A dog or post that has been deleted meanwhile leaves the report without a copy."""
+    if report.dog_id == reporter.id:
+        raise InvalidFieldError("report", "dog_id must be another dog")
     feedback.topic = FeedbackTopic.SAFETY
     feedback.report_subject = report.subject
     feedback.report_reason = report.reason
@@ -32,10 +34,12 @@ async def attach_report(
     feedback.reported_dog = dog.id
     match report.subject:
         case ReportSubject.PROFILE:
-            feedback.reported_text = join_lines(dog.name, dog.breed, dog.bio)
+            feedback.reported_text = await copy_profile(context, reporter, dog)
         case ReportSubject.PIN:
-            note = await get_visible_note(context, reporter, dog)
-            feedback.reported_text = join_lines(dog.name, dog.breed, note)
+            feedback.reported_text = join_lines(
+                await copy_profile(context, reporter, dog),
+                await get_visible_note(context, reporter, dog),
+            )
         case ReportSubject.CONVERSATION:
             feedback.reported_text = await copy_messages(context, reporter, dog)
         case ReportSubject.POST:
@@ -45,8 +49,20 @@ async def attach_report(
                 feedback.reported_text = post.caption
 
 
-def join_lines(*lines: str | None) -> str:
-    return "\n".join(line for line in lines if line)
+def join_lines(*lines: str | None) -> str | None:
+    return "\n".join(line for line in lines if line) or None
+
+
+def is_visible_to_reporter(reporter: Dog) -> ColumnElement[bool]:
+    """Ignores the reporter's own block, which usually comes with the report."""
+    return ~has_blocked(Dog.id, reporter.id) & ~is_suspended()
+
+
+async def copy_profile(context: Context, reporter: Dog, dog: Dog) -> str | None:
+    is_visible = await context.session.scalar(
+        select(exists().where(Dog.id == dog.id, is_visible_to_reporter(reporter)))
+    )
+    return join_lines(dog.name, dog.breed, dog.bio) if is_visible else None
 
 
 async def get_visible_note(context: Context, reporter: Dog, dog: Dog) -> str | None:

@@ -38,7 +38,9 @@ class FeedbackView(BaseModel):
     topic: FeedbackTopic | None
     body: str
     screenshot_url: str | None
+    report_subject: ReportSubject | None
     report_reason: ReportReason | None
+    reported_dog_name: str | None = None
     status: FeedbackStatus
     reply: str | None
     replied_at: datetime | None

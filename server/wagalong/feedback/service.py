@@ -4,7 +4,7 @@ from sqlalchemy import select, update
 
 from wagalong.context import Context
 from wagalong.errors import ErrorCode
-from wagalong.feedback.reports import attach_report
+from wagalong.feedback.reports import attach_report, is_visible_to_reporter
 from wagalong.feedback.schemas import FeedbackInput, FeedbackView
 from wagalong.locks import lock_dogs
 from wagalong.media.service import attach_media
@@ -49,15 +49,25 @@ async def create_feedback(context: Context, dog: Dog, body: FeedbackInput) -> Fe
 
 
 async def list_feedback(context: Context, dog: Dog, paginator: Paginator) -> Page[FeedbackView]:
-    statement = select(Feedback).where(Feedback.user_id == dog.owner_id)
-    notes = await context.session.scalars(
+    statement = (
+        select(Feedback, Dog.name)
+        .outerjoin(Dog, (Dog.id == Feedback.reported_dog) & is_visible_to_reporter(dog))
+        .where(Feedback.user_id == dog.owner_id)
+    )
+    result = await context.session.execute(
         paginator.select_newest_first(statement, Feedback.created_at, Feedback.id)
     )
     return paginator.build_page(
-        notes.all(),
-        get_key=lambda feedback: (feedback.created_at, feedback.id),
-        build_item=FeedbackView.model_validate,
+        result.all(),
+        get_key=lambda row: (row.Feedback.created_at, row.Feedback.id),
+        build_item=lambda row: build_feedback_view(row.Feedback, row.name),
     )
+
+
+def build_feedback_view(feedback: Feedback, reported_dog_name: str | None) -> FeedbackView:
+    view = FeedbackView.model_validate(feedback)
+    view.reported_dog_name = reported_dog_name
+    return view
 
 
 async def mark_reply_read(context: Context, dog: Dog, feedback_id: UUID) -> None:
