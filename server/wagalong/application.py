@@ -76,7 +76,8 @@ def create_app(
     clock: Clock = get_current_time,
 ) -> FastAPI:
     """Without a `push_sender`, notifications go to the user's open sockets."""
-    realtime = Realtime(settings.redis_url)
+    redis_url = str(settings.redis_url) if settings.redis_url else None
+    realtime = Realtime(redis_url)
     runtime = Runtime(
         settings=settings,
         engine=create_database_engine(settings.database_url),
@@ -84,7 +85,7 @@ def create_app(
         mail_sender=mail_sender,
         push_sender=push_sender or SocketPushSender(realtime),
         realtime=realtime,
-        rate_limiter=RateLimiter(settings.redis_url),
+        rate_limiter=RateLimiter(redis_url),
     )
     app = FastAPI(
         title="Wagalong",

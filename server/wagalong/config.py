@@ -1,7 +1,16 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AnyUrl, Field, HttpUrl, NameEmail, SecretStr, UrlConstraints, field_validator
+from pydantic import (
+    AnyUrl,
+    Field,
+    HttpUrl,
+    NameEmail,
+    RedisDsn,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -21,7 +30,7 @@ class Settings(DatabaseSettings):
     smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"])]
     mail_from: NameEmail
     media_directory: Path
-    redis_url: str | None = Field(default=None, pattern=r"^rediss?://")
+    redis_url: RedisDsn | None = None
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
 
