@@ -10,6 +10,7 @@ import { createPreviewServices } from './stand-ins/preview-services';
 const { services, device } = createPreviewServices(window.wagalongOptions);
 const container = createContainer(services);
 
+device.defineLocationTask(container.wag.handleBackgroundFix);
 window.wagalongDevice = device;
 
 function PreviewApp(): ReactNode {

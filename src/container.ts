@@ -1,9 +1,11 @@
 import type { Services } from '@/lib/services';
 import { type Core, createCore } from '@/store/core';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
+import { createWagController, type WagController } from '@/store/wag/controller';
 
 /** The app's long-lived objects, shared by the screens and the background location task. */
 export type Container = Core & {
+  wag: WagController;
   feedbackOutbox: FeedbackOutbox;
 };
 
@@ -11,6 +13,7 @@ export function createContainer(services: Services): Container {
   const core = createCore(services);
   const container: Container = {
     ...core,
+    wag: createWagController(core),
     feedbackOutbox: createFeedbackOutbox(core),
   };
   void core.session.restore();

@@ -7,7 +7,7 @@ import { useContainer } from '@/hooks/use-container';
 import type { CachedMe } from '@/hooks/use-me';
 import { queryKeys } from '@/lib/query-keys';
 import type { Services } from '@/lib/services';
-import { showToast } from '@/store/toast-store';
+import { showSettingsToast, showToast } from '@/store/toast-store';
 
 /** Saves `homeArea`, or removes it when null. Every distance and nearby list depends on it. */
 export async function saveHomeArea(
@@ -32,10 +32,7 @@ export function useSaveHomeArea(): UseMutationResult<void, Error, Coordinates | 
 async function locateHomeArea({ location, system }: Services): Promise<Coordinates | null> {
   const { foreground } = await location.requestForegroundPermission();
   if (foreground !== 'granted') {
-    showToast({
-      message: 'Allow location access to use where you are now.',
-      action: { label: 'Open settings', onPress: () => void system.openSettings() },
-    });
+    showSettingsToast(system, 'Allow location access to use where you are now.');
     return null;
   }
   if (!(await location.isEnabled())) {

@@ -1,6 +1,6 @@
 import { useContainer } from '@/hooks/use-container';
 import type { LocalPhoto, PhotoSource } from '@/lib/services';
-import { showToast } from '@/store/toast-store';
+import { showSettingsToast, showToast } from '@/store/toast-store';
 
 const DENIED_MESSAGES: Record<PhotoSource, string> = {
   camera: 'Allow camera access to take a photo.',
@@ -16,10 +16,7 @@ export function usePickPhoto(): (source: PhotoSource) => Promise<LocalPhoto | nu
     if (result === null) {
       showToast({ message: 'We couldn’t get that photo. Please try another.' });
     } else if (result.status === 'denied') {
-      showToast({
-        message: DENIED_MESSAGES[source],
-        action: { label: 'Open settings', onPress: () => void system.openSettings() },
-      });
+      showSettingsToast(system, DENIED_MESSAGES[source]);
     }
     return result?.status === 'picked' ? result.photo : null;
   };

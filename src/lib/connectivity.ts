@@ -12,6 +12,8 @@ export function watchConnectivity(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
+    // A launch by the location task causes no `change` event.
+    if (AppState.currentState === 'background') setFocused(false);
     const subscription = AppState.addEventListener('change', (appState) => {
       setFocused(appState === 'active');
       // iOS reports no network change that happened while the app was suspended.

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import type { SystemService } from '@/lib/services';
+
 export type ToastOptions = {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -17,6 +19,14 @@ let lastToastId = 0;
 export function showToast(options: ToastOptions): void {
   lastToastId += 1;
   useToastStore.setState({ toast: { ...options, id: lastToastId } });
+}
+
+/** Shows a toast whose action opens the app's page in the system settings. */
+export function showSettingsToast(system: SystemService, message: string): void {
+  showToast({
+    message,
+    action: { label: 'Open settings', onPress: () => void system.openSettings() },
+  });
 }
 
 export function dismissToast(): void {

@@ -1,10 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { WagSheets } from '@/components/wag/wag-sheets';
 import { useNotifications } from '@/hooks/use-notifications';
 
 /** Mounted for as long as an owner with a dog is signed in. App-wide hooks and sheets go here. */
 export function MainNavigator(): ReactNode {
   useNotifications();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <WagSheets />
+    </>
+  );
 }
