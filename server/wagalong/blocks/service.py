@@ -14,14 +14,14 @@ from wagalong.models.pack import PackMembership, PackRequest, RequestStatus
 from wagalong.pack.queries import is_membership_between, is_request_between
 from wagalong.pagination import Page, Paginator
 from wagalong.realtime import Event
-from wagalong.visibility import has_blocked
+from wagalong.visibility import has_blocked, is_suspended
 
 
 async def list_blocked_dogs(context: Context, dog: Dog, paginator: Paginator) -> Page[DogSummary]:
     statement = (
         select(Dog, Block.created_at)
         .join(Block, Block.blocked_dog == Dog.id)
-        .where(Block.blocker_dog == dog.id)
+        .where(Block.blocker_dog == dog.id, ~is_suspended())
     )
     result = await context.session.execute(
         paginator.select_newest_first(statement, Block.created_at, Block.blocked_dog)

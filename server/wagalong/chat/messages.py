@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import select, update
 
-from wagalong.chat.queries import has_member, is_unread_by
+from wagalong.chat.queries import has_member, is_other_member, is_unread_by
 from wagalong.chat.schemas import MessageInput, MessageView
 from wagalong.context import Context
 from wagalong.errors import ErrorCode, ForbiddenError, NotFoundError
@@ -15,7 +15,7 @@ from wagalong.pagination import Page, Paginator
 from wagalong.push import PushNotification, notify_user
 from wagalong.rate_limiter import RateLimit
 from wagalong.realtime import Event
-from wagalong.visibility import is_hidden_from
+from wagalong.visibility import is_hidden_from, is_suspended
 
 MESSAGE_LIMIT = RateLimit("message", "120 per minute", ErrorCode.TOO_MANY_MESSAGES)
 MAX_NOTIFICATION_LENGTH = 200
@@ -24,7 +24,9 @@ SORT_KEY = TypeAdapter(int)
 
 async def get_own_conversation(context: Context, dog: Dog, conversation_id: UUID) -> Conversation:
     conversation = await context.session.scalar(
-        select(Conversation).where(Conversation.id == conversation_id, has_member(dog.id))
+        select(Conversation)
+        .join(Dog, is_other_member(dog.id))
+        .where(Conversation.id == conversation_id, has_member(dog.id), ~is_suspended())
     )
     if conversation is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"Conversation {conversation_id} not found")

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, or_, select, update
 
 from wagalong.auth.sessions import Account
-from wagalong.chat.queries import has_member
+from wagalong.chat.queries import is_listed_for, is_other_member
 from wagalong.context import Context
 from wagalong.errors import ErrorCode, InvalidFieldError, NotFoundError, PayloadTooLargeError
 from wagalong.media import storage
@@ -81,7 +81,12 @@ async def get_readable_path(
 
 def has_parent_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
     visible_dogs = select(Dog.id).where(~is_hidden_from(viewer_id))
-    messages = select(Message.id).join(Conversation).where(has_member(viewer_id))
+    messages = (
+        select(Message.id)
+        .join(Conversation)
+        .join(Dog, is_other_member(viewer_id))
+        .where(is_listed_for(viewer_id))
+    )
     return or_(
         visible_dogs.where(Dog.photo_id == Media.id).exists(),
         visible_dogs.join(Post).where(Post.image_id == Media.id).exists(),
