@@ -40,7 +40,7 @@ export function calculateDeadline({ endsAt, updatedAt }: ActiveWag): WagDeadline
 /** For example "ends in 1 h 40 min". */
 export function formatRemainingTime(endsAt: number | null, now: Date): string {
   if (endsAt === null) return 'until you switch off';
-  const totalMinutes = Math.max(1, Math.round((endsAt - now.getTime()) / 60_000));
+  const totalMinutes = Math.max(1, Math.floor((endsAt - now.getTime()) / 60_000));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`];

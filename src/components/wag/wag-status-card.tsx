@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Mascot, type MascotPose } from '@/components/mascot/mascot';
 import { AppText } from '@/components/ui/app-text';
@@ -8,6 +9,7 @@ import { Chip } from '@/components/ui/chip';
 import { WagWarnings } from '@/components/wag/wag-warnings';
 import { spacing } from '@/constants/theme';
 import { formatRemainingTime } from '@/data/active-wag';
+import { useContainer } from '@/hooks/use-container';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
 import { useActiveWag, useWagPhase, useWagSheet, type WagPhase } from '@/hooks/use-wag';
@@ -18,6 +20,7 @@ export function WagStatusCard(): ReactNode {
   const { dog, visibility } = useMe();
   const phase = useWagPhase();
   const activeWag = useActiveWag();
+  const hasStopFailed = useStore(useContainer().wag.liveStore, (state) => state.hasStopFailed);
   const now = useNow();
   const durationSheet = useWagSheet('duration');
   const noteSheet = useWagSheet('note');
@@ -27,7 +30,7 @@ export function WagStatusCard(): ReactNode {
     nap: {
       pose: 'nap',
       title: `${dog.name} is napping`,
-      detail: 'Your location is not being shared',
+      detail: hasStopFailed ? 'Tracking has stopped' : 'Your location is not being shared',
     },
     locating: {
       pose: 'search',

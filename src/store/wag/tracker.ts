@@ -76,6 +76,11 @@ export function startTracker(options: TrackerOptions): Tracker {
     await uploadInFlight;
   }
 
+  function hasRecentFix(): boolean {
+    const { fix } = liveStore.getState();
+    return fix !== null && isFixRecent(fix, Date.now());
+  }
+
   async function refresh(): Promise<void> {
     scheduleRefresh(UPLOAD_INTERVAL_MS);
     if (!(await applyPermission())) return;
@@ -83,7 +88,7 @@ export function startTracker(options: TrackerOptions): Tracker {
     const fix = await location.getCurrentFix();
     if (isStopped) return;
     if (fix) await handleFix(fix);
-    else liveStore.setState({ isSignalLost: true });
+    else liveStore.setState({ isSignalLost: !hasRecentFix() });
 
     // A refresh between two uploads must not postpone the second one.
     const remainingMs = (lastUpload?.timestamp ?? 0) + UPLOAD_INTERVAL_MS - Date.now();
