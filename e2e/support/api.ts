@@ -8,8 +8,6 @@ export function createApi(token?: string) {
     const response = await fetch(API_URL + path, {
       method,
       headers: {
-        // A reused connection can be closed by the server's keep-alive timeout during a request.
-        Connection: 'close',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(!isForm && { 'Content-Type': 'application/json' }),
       },

@@ -4,7 +4,7 @@ import { API_PORT } from './environment';
 
 type Variables = Record<string, string | number>;
 
-const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///wagalong');
+const databaseUrl = new URL(process.env.DATABASE_URL || 'postgresql:///wagalong');
 databaseUrl.pathname = `/wagalong_e2e_${API_PORT}`;
 
 /** Runs `sql` in the test server's database. It refers to a variable as `:'name'`. */

@@ -26,7 +26,7 @@ export function projectPosition(origin: Coordinates, position: Coordinates): Poi
 
 export function unprojectPoint(origin: Coordinates, point: Point): Coordinates {
   return {
-    lat: origin.lat - point.y / METERS_PER_DEGREE,
+    lat: Math.max(-90, Math.min(90, origin.lat - point.y / METERS_PER_DEGREE)),
     lng: wrapLongitude(origin.lng + point.x / getMetersPerLongitudeDegree(origin)),
   };
 }

@@ -6,7 +6,7 @@ import type { Point } from './projection';
 // All lengths are metres. One tile is centred on the origin, and repeats in every direction.
 const TILE_SIZE = 4800;
 const ROTATION_DEGREES = -13;
-const MAX_TILE_RADIUS = 6;
+const MAX_TILE_RADIUS = 4;
 
 const STREET_OFFSETS = [
   -2260, -2040, -1790, -1560, -1310, -1090, -820, -330, -90, 130, 560, 790, 1040, 1270, 1730, 1990,
@@ -77,13 +77,14 @@ interface TownDrawingProps {
 
 export function TownDrawing({ colors, center, radiusM }: TownDrawingProps): ReactNode {
   const tileId = useId();
-  const tileRadius = Math.ceil(radiusM / TILE_SIZE);
-  if (tileRadius > MAX_TILE_RADIUS) return null;
-
-  const unrotatedCenter = new DOMMatrix().rotate(-ROTATION_DEGREES).transformPoint(center);
+  // A wider view enlarges the tiles, which bounds their number.
+  const tileScale = Math.max(1, radiusM / (MAX_TILE_RADIUS * TILE_SIZE));
+  const tileRadius = Math.ceil(radiusM / (tileScale * TILE_SIZE));
+  const transform = new DOMMatrix().rotate(ROTATION_DEGREES).scale(tileScale);
+  const tileCenter = transform.inverse().transformPoint(center);
 
   return (
-    <g transform={`rotate(${ROTATION_DEGREES})`}>
+    <g transform={transform.toString()}>
       <defs>
         <g id={tileId} fill="none" strokeLinecap="square">
           <path d={LANES} stroke={colors.street} strokeWidth={12} />
@@ -98,8 +99,8 @@ export function TownDrawing({ colors, center, radiusM }: TownDrawingProps): Reac
           <path d={AVENUES} stroke={colors.avenue} strokeWidth={36} />
         </g>
       </defs>
-      {listTileOffsets(unrotatedCenter.x, tileRadius).flatMap((x) =>
-        listTileOffsets(unrotatedCenter.y, tileRadius).map((y) => (
+      {listTileOffsets(tileCenter.x, tileRadius).flatMap((x) =>
+        listTileOffsets(tileCenter.y, tileRadius).map((y) => (
           <use key={`${x},${y}`} href={`#${tileId}`} x={x} y={y} />
         )),
       )}
