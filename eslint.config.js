@@ -51,12 +51,12 @@ module.exports = defineConfig([
   globalIgnores(['server/', 'src/api/']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           named: true,
           'newlines-between': 'always',

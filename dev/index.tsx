@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/app-root';
-import { createContainer } from '@/container';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/app-root';
+import { createContainer } from '@/container';
 
 import { createPreviewServices } from './stand-ins/preview-services';
 

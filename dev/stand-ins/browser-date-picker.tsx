@@ -1,9 +1,10 @@
+import { type CSSProperties, type ReactNode, useState } from 'react';
+
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { radii, sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { DatePickerProps } from '@/lib/services';
-import { type CSSProperties, type ReactNode, useState } from 'react';
 
 export function BrowserDatePicker({
   value,

@@ -1,6 +1,7 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Coordinates } from '@/data/position';
 import type { LocalNotification } from '@/lib/services';
-import type { StoreApi } from 'zustand/vanilla';
 
 export type PermissionName = 'foreground' | 'background' | 'notification' | 'camera';
 type PermissionAnswer = 'granted' | 'denied';

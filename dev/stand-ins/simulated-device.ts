@@ -1,5 +1,6 @@
-import type { Services, SystemService, Unsubscribe } from '@/lib/services';
 import { createStore } from 'zustand/vanilla';
+
+import type { Services, SystemService, Unsubscribe } from '@/lib/services';
 
 import {
   DEFAULT_DEVICE_STATE,

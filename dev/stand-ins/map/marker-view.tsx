@@ -1,6 +1,7 @@
-import type { MapMarker } from '@/lib/services';
 import type { ReactNode } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
+
+import type { MapMarker } from '@/lib/services';
 
 export function MarkerView({ marker, style }: { marker: MapMarker; style?: ViewStyle }): ReactNode {
   const props = {

@@ -1,5 +1,6 @@
-import type { MapColors } from '@/constants/map-colors';
 import { type ReactNode, useId } from 'react';
+
+import type { MapColors } from '@/constants/map-colors';
 
 import type { Point } from './projection';
 

@@ -1,6 +1,3 @@
-import { getMapColors } from '@/constants/map-colors';
-import type { Coordinates } from '@/data/position';
-import type { MapMarker, MapViewProps } from '@/lib/services';
 import { type CSSProperties, type ReactNode, useImperativeHandle, useState } from 'react';
 import {
   type LayoutChangeEvent,
@@ -11,6 +8,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getMapColors } from '@/constants/map-colors';
+import type { Coordinates } from '@/data/position';
+import type { MapMarker, MapViewProps } from '@/lib/services';
 
 import { TOWN_CENTER } from '../town-center';
 import { type Camera, fitCamera, panCamera, type Size, zoomCamera } from './camera';
