@@ -74,6 +74,16 @@ def create_owner(app):
 
 
 @pytest.fixture
+async def biscuit(create_owner):
+    return await create_owner("Biscuit")
+
+
+@pytest.fixture
+async def scout(create_owner):
+    return await create_owner("Scout")
+
+
+@pytest.fixture
 async def server_url(app):
     """The address of `app` on a real loopback port."""
     async with serve_app(app) as url:

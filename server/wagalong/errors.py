@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     MAIL_UNAVAILABLE = auto()
     NOT_FOUND = auto()
     NOT_WAGGING = auto()
+    OWN_INVITE = auto()
     PAYLOAD_TOO_LARGE = auto()
     REAUTHENTICATION_REQUIRED = auto()
     REQUEST_NOT_FOUND = auto()

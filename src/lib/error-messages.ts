@@ -21,6 +21,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   mail_unavailable: 'We couldn’t send the email. Please try again in a moment.',
   not_found: 'That isn’t here any more.',
   not_wagging: 'You’re on NAP now. Switch to WAG to share your location again.',
+  own_invite: 'That’s your own invite. Send it to a friend.',
   payload_too_large: 'That’s too big to send. Photos can be up to 10 MB.',
   reauthentication_required: 'Enter your current password, or sign in again by email.',
   request_not_found: 'That Pack request is no longer there.',

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from wagalong.context import Context
@@ -49,6 +49,14 @@ async def block_dog(context: Context, dog: Dog, other_dog_id: UUID) -> None:
         delete(PackRequest).where(
             is_request_between(dog.id, other_dog_id), PackRequest.status == RequestStatus.PENDING
         )
+    )
+    # A declined request looks pending to its sender, so it must disappear as a pending one does.
+    await session.execute(
+        update(PackRequest)
+        .where(
+            is_request_between(dog.id, other_dog_id), PackRequest.status == RequestStatus.DECLINED
+        )
+        .values(status=RequestStatus.CANCELLED)
     )
     await session.commit()
     await emit_block_changed(context, dog, other_dog)

@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from itertools import filterfalse
 from uuid import UUID
 
 from anyascii import anyascii
@@ -34,15 +35,21 @@ FIRST_KEY = (0, "", UUID(int=0))
 DISTANT_RANK = 1_000_000
 # Sorts after every character of a normalised word.
 MAX_CHARACTER = "\x7f"
-WORD_PATTERN = re.compile(r"[^\s\-.,/()\"]+")
+WORD_PATTERN = re.compile(r"[a-z0-9%_]+")
+# These do not end a word. anyascii also writes letters such as the Arabic ain with them.
+APOSTROPHE_PATTERN = re.compile(r"['`]")
 
 OtherWord = aliased(DogNameWord, name="other_word")
 
 
 def split_search_words(text: str) -> list[str]:
     """The distinct words of `text`, transliterated to lowercase ASCII."""
-    ascii_text = anyascii(unicodedata.normalize("NFKC", text).casefold()).lower()
-    return list(dict.fromkeys(WORD_PATTERN.findall(ascii_text.replace("'", ""))))
+    folded_text = unicodedata.normalize("NFKC", text).casefold()
+    # anyascii would turn the optional vowel marks of Arabic and Hebrew into letters.
+    base_text = "".join(filterfalse(unicodedata.combining, folded_text))
+    ascii_text = anyascii(base_text).lower()
+    words = WORD_PATTERN.findall(APOSTROPHE_PATTERN.sub("", ascii_text))
+    return list(dict.fromkeys(words))
 
 
 async def search_dogs(

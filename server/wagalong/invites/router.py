@@ -26,15 +26,15 @@ async def redeem_invite(
 
 @public_router.get("/invites/inviter")
 async def get_inviter(context: RequestContext, code: InviteCode) -> Inviter:
-    _, inviter = await service.lock_open_invite(context, code)
-    return Inviter(dog_name=inviter.name)
+    inviter = await service.get_inviter(context, code)
+    return Inviter(dog_id=inviter.id, dog_name=inviter.name)
 
 
 @public_router.get("/invite", include_in_schema=False)
 async def show_invite_page(context: RequestContext, code: InviteCode = "") -> HTMLResponse:
     store_links = context.runtime.settings.model_dump(include={"app_store_url", "play_store_url"})
     try:
-        _, inviter = await service.lock_open_invite(context, code)
+        inviter = await service.get_inviter(context, code)
     except (ConflictError, NotFoundError) as error:
         return render_page(
             "invite_page.html",

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
 
@@ -19,4 +20,5 @@ class InviteLink(BaseModel):
 
 
 class Inviter(BaseModel):
+    dog_id: UUID
     dog_name: str

@@ -1,7 +1,7 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from wagalong.context import Context
 from wagalong.errors import ConflictError, ErrorCode, NotFoundError
@@ -30,12 +30,12 @@ async def create_invite(context: Context, dog: Dog) -> InviteLink:
     return InviteLink(code=code, url=url)
 
 
-async def lock_open_invite(context: Context, code: str) -> tuple[Invite, Dog]:
+async def get_inviter(context: Context, code: str) -> Dog:
+    """Raises unless `code` can still be redeemed."""
     result = await context.session.execute(
         select(Invite, Dog)
         .join(Dog, Dog.id == Invite.from_dog)
         .where(Invite.code == code, ~is_suspended())
-        .with_for_update(of=Invite)
     )
     row = result.one_or_none()
     if row is None:
@@ -45,12 +45,19 @@ async def lock_open_invite(context: Context, code: str) -> tuple[Invite, Dog]:
         raise ConflictError(ErrorCode.INVITE_USED, "code: already redeemed", fields=["code"])
     if invite.created_at + INVITE_LIFETIME <= context.now:
         raise ConflictError(ErrorCode.INVITE_EXPIRED, "code: expired", fields=["code"])
-    return invite, inviter
+    return inviter
 
 
 async def redeem_invite(context: Context, dog: Dog, code: str) -> PackRequestView:
     """Sends a request, because a forwarded link must not add a stranger to the Pack."""
-    invite, inviter = await lock_open_invite(context, code)
-    invite.redeemed_by = dog.id
-    invite.redeemed_at = context.now
+    await context.session.execute(select(Invite.id).where(Invite.code == code).with_for_update())
+    inviter = await get_inviter(context, code)
+    if inviter.id == dog.id:
+        raise ConflictError(ErrorCode.OWN_INVITE, "code: created by this dog", fields=["code"])
+    # send_request commits this, so a refused request leaves the code unused.
+    await context.session.execute(
+        update(Invite)
+        .where(Invite.code == code)
+        .values(redeemed_by=dog.id, redeemed_at=context.now)
+    )
     return await send_request(context, dog, inviter.id)

@@ -131,13 +131,13 @@ async def create_membership(
 
 
 async def accept_request(context: Context, dog: Dog, request_id: UUID) -> None:
-    request = await lock_request(context, dog, request_id, is_incoming_request(dog.id))
+    request = await lock_incoming_request(context, dog, request_id)
     sender = await get_visible_dog(context, dog, request.from_dog)
     await create_membership(context, request, sender=sender, receiver=dog)
 
 
 async def decline_request(context: Context, dog: Dog, request_id: UUID) -> None:
-    request = await lock_request(context, dog, request_id, is_incoming_request(dog.id))
+    request = await lock_incoming_request(context, dog, request_id)
     request.status = RequestStatus.DECLINED
     request.declined_at = context.now
     await context.session.commit()
@@ -145,24 +145,44 @@ async def decline_request(context: Context, dog: Dog, request_id: UUID) -> None:
 
 
 async def cancel_request(context: Context, dog: Dog, request_id: UUID) -> None:
-    request = await lock_request(context, dog, request_id, is_outgoing_request(dog.id, context.now))
+    request = await lock_request(
+        context,
+        request_id,
+        is_permitted=PackRequest.from_dog == dog.id,
+        is_open=is_outgoing_request(dog.id, context.now),
+    )
     request.status = RequestStatus.CANCELLED
     receiver = await context.session.get_one(Dog, request.to_dog)
     await context.session.commit()
     await emit_pack_changed(context, dog, receiver)
 
 
+async def lock_incoming_request(context: Context, dog: Dog, request_id: UUID) -> PackRequest:
+    return await lock_request(
+        context,
+        request_id,
+        is_permitted=PackRequest.to_dog == dog.id,
+        is_open=is_incoming_request(dog.id),
+    )
+
+
 async def lock_request(
-    context: Context, dog: Dog, request_id: UUID, is_actionable: ColumnElement[bool]
+    context: Context,
+    request_id: UUID,
+    *,
+    is_permitted: ColumnElement[bool],
+    is_open: ColumnElement[bool],
 ) -> PackRequest:
-    """Lock both dogs of a request that involves `dog`, then require `is_actionable` of it."""
-    request = await context.session.get(PackRequest, request_id)
-    if request is None or dog.id not in (request.from_dog, request.to_dog):
+    """Lock both dogs of a request, then require that it still `is_open`."""
+    request = await context.session.scalar(
+        select(PackRequest).where(PackRequest.id == request_id, is_permitted)
+    )
+    if request is None:
         raise NotFoundError(ErrorCode.REQUEST_NOT_FOUND, f"Pack request {request_id} not found")
     await lock_dogs(context, request.from_dog, request.to_dog)
-    if not await context.session.scalar(select(is_actionable).where(PackRequest.id == request_id)):
+    if not await context.session.scalar(select(is_open).where(PackRequest.id == request_id)):
         raise ConflictError(
-            ErrorCode.REQUEST_NOT_PENDING, f"Pack request {request_id} is not open to this action"
+            ErrorCode.REQUEST_NOT_PENDING, f"Pack request {request_id} is no longer pending"
         )
     return request
 
