@@ -1,12 +1,14 @@
 import type { Services } from '@/lib/services';
 import { type Core, createCore } from '@/store/core';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
+import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
 import { createWagController, type WagController } from '@/store/wag/controller';
 
 /** The app's long-lived objects, shared by the screens and the background location task. */
 export type Container = Core & {
   wag: WagController;
   feedbackOutbox: FeedbackOutbox;
+  pendingInvite: PendingInviteStore;
 };
 
 export function createContainer(services: Services): Container {
@@ -15,6 +17,7 @@ export function createContainer(services: Services): Container {
     ...core,
     wag: createWagController(core),
     feedbackOutbox: createFeedbackOutbox(core),
+    pendingInvite: createPendingInviteStore(),
   };
   void core.session.restore();
   return container;

@@ -4,11 +4,14 @@ import type { ReactNode } from 'react';
 import { AuthLink } from '@/components/auth/auth-link';
 import { AuthPage } from '@/components/auth/auth-page';
 import { CredentialsForm } from '@/components/auth/credentials-form';
+import { InviteCodeField } from '@/components/invites/invite-code-field';
 
 export default function SignUpScreen(): ReactNode {
   return (
     <AuthPage title="Join the fun" subtitle="Find playmates for your dog on Wagalong.">
-      <CredentialsForm mode="sign-up" />
+      <CredentialsForm mode="sign-up">
+        <InviteCodeField />
+      </CredentialsForm>
       <AuthLink
         prompt="Have an account?"
         label="Sign in"

@@ -2,11 +2,13 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { WagSheets } from '@/components/wag/wag-sheets';
+import { usePendingInviteRedemption } from '@/hooks/use-invites';
 import { useNotifications } from '@/hooks/use-notifications';
 
 /** Mounted for as long as an owner with a dog is signed in. App-wide hooks and sheets go here. */
 export function MainNavigator(): ReactNode {
   useNotifications();
+  usePendingInviteRedemption();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
