@@ -1,9 +1,20 @@
-import type { DogCard } from '@/api/types.gen';
+import type { DogCard, DogDetails } from '@/api/types.gen';
 import { formatRoughDistance } from '@/data/distance';
-import { SIZE_LABELS } from '@/data/dog-labels';
+import { formatAge, SIZE_LABELS } from '@/data/dog-labels';
 
-/** For example "Poodle · About 3 km away". The size stands in for a missing breed. */
-export function formatDogSubtitle({ breed, size, distance_km: distanceKm }: DogCard): string {
-  const description = breed ?? `${SIZE_LABELS[size]} dog`;
-  return distanceKm === null ? description : `${description} · ${formatRoughDistance(distanceKm)}`;
+/** The size takes the place of a missing breed. */
+export function formatBreed({ breed, size }: DogDetails): string {
+  return breed ?? `${SIZE_LABELS[size]} dog`;
+}
+
+/** For example "Poodle · About 3 km away". */
+export function formatDogSubtitle(dog: DogCard): string {
+  if (dog.distance_km === null) return formatBreed(dog);
+  return `${formatBreed(dog)} · ${formatRoughDistance(dog.distance_km)}`;
+}
+
+/** For example "Siberian Husky · 3 years · Large". */
+export function formatDogDetails(dog: DogDetails, now: Date): string {
+  const age = dog.birth_date && formatAge(dog.birth_date, now);
+  return [dog.breed, age, SIZE_LABELS[dog.size]].filter(Boolean).join(' · ');
 }

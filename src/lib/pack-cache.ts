@@ -38,9 +38,8 @@ export function setCachedRelation(
     { queryKey: queryKeys.packRequests },
     updatePages<PackRequestView>((requests) => requests.filter(({ dog }) => dog.id !== dogId)),
   );
-  queryClient.setQueriesData(
-    { queryKey: queryKeys.pack },
-    updatePages<PackMember>((members) => members.filter(({ id }) => id !== dogId)),
+  queryClient.setQueryData<PackMember[]>(queryKeys.pack, (members) =>
+    members?.filter(({ id }) => id !== dogId),
   );
 
   return () => snapshot.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));

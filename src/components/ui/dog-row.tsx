@@ -14,6 +14,8 @@ type DogRowProps = Pick<
   subtitle?: string;
   /** Emphasises the subtitle in this colour. */
   subtitleColor?: ColorToken;
+  /** A line below the subtitle, which is then limited to one line. */
+  footnote?: string;
   isWagging?: boolean;
   onPress?: () => void;
   /** Static content at the end of the pressable area, such as a time or a badge. */
@@ -26,6 +28,7 @@ export function DogRow({
   dog,
   subtitle,
   subtitleColor,
+  footnote,
   isWagging,
   onPress,
   detail,
@@ -43,9 +46,14 @@ export function DogRow({
           <AppText
             variant={subtitleColor ? 'captionStrong' : 'caption'}
             color={subtitleColor ?? 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={footnote ? 1 : 2}
           >
             {subtitle}
+          </AppText>
+        ) : null}
+        {footnote ? (
+          <AppText variant="caption" color="textSecondary">
+            {footnote}
           </AppText>
         ) : null}
       </View>

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ProfileHeader, ProfileSkeleton } from '@/components/dog-profile/profile-header';
+import { ProfileMenu } from '@/components/dog-profile/profile-menu';
+import { ProfileTopBar } from '@/components/dog-profile/profile-top-bar';
+import { navigateBack } from '@/components/ui/back-button';
+import { Button } from '@/components/ui/button';
+import { CenteredPage } from '@/components/ui/centered-page';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryFallback } from '@/components/ui/query-content';
+import { sizes } from '@/constants/theme';
+import { useDogProfile } from '@/hooks/use-dog-profile';
+import { useTheme } from '@/hooks/use-theme';
+
+const PICTURE_HEIGHT_RATIO = 0.44;
+
+export function DogProfilePage({ dogId }: { dogId: string }): ReactNode {
+  const { colors } = useTheme();
+  const query = useDogProfile(dogId);
+  const dog = query.data;
+  const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_RATIO);
+  const collapseOffset = pictureHeight - useSafeAreaInsets().top - 2 * sizes.header;
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  function renderContent(): ReactNode {
+    if (dog) {
+      return (
+        <ScrollView
+          onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
+        >
+          <ProfileHeader dog={dog} pictureHeight={pictureHeight} />
+        </ScrollView>
+      );
+    }
+    if (dog === null) {
+      return (
+        <CenteredPage>
+          <EmptyState title="This pup isn’t around" text="Their profile is no longer available.">
+            <Button label="Go back" onPress={navigateBack} />
+          </EmptyState>
+        </CenteredPage>
+      );
+    }
+    if (query.isLoading) return <ProfileSkeleton pictureHeight={pictureHeight} />;
+    return (
+      <CenteredPage>
+        <QueryFallback query={query} />
+      </CenteredPage>
+    );
+  }
+
+  return (
+    <View style={[styles.page, { backgroundColor: colors.background }]}>
+      <ProfileTopBar
+        title={dog && isCollapsed ? dog.name : null}
+        action={<ProfileMenu dog={dog ?? null} />}
+      />
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

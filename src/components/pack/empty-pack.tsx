@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SentRequestsButton } from '@/components/pack/sent-requests-button';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { useMyDog } from '@/hooks/use-me';
+
+export function EmptyPack(): ReactNode {
+  const dog = useMyDog();
+  return (
+    <ScrollContent>
+      <EmptyState
+        title="No Pack members yet"
+        text={`Find playmates for ${dog.name}, and see here when they’re out to play.`}
+      >
+        <Button icon="paw" label="Play Flip Pup" onPress={() => router.navigate('/flip-pup')} />
+        <SentRequestsButton />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
