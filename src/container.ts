@@ -1,5 +1,7 @@
+import { createKeyedQueue, type KeyedQueue } from '@/lib/keyed-queue';
 import type { Services } from '@/lib/services';
 import { type Core, createCore } from '@/store/core';
+import { createDeckPreferences, type DeckPreferences } from '@/store/deck-preferences';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
 import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
 import { createWagController, type WagController } from '@/store/wag/controller';
@@ -7,6 +9,8 @@ import { createWagController, type WagController } from '@/store/wag/controller'
 /** The app's long-lived objects, shared by the screens and the background location task. */
 export type Container = Core & {
   wag: WagController;
+  deckPreferences: DeckPreferences;
+  deckRequestQueue: KeyedQueue;
   feedbackOutbox: FeedbackOutbox;
   pendingInvite: PendingInviteStore;
 };
@@ -16,6 +20,8 @@ export function createContainer(services: Services): Container {
   const container: Container = {
     ...core,
     wag: createWagController(core),
+    deckPreferences: createDeckPreferences(core),
+    deckRequestQueue: createKeyedQueue(),
     feedbackOutbox: createFeedbackOutbox(core),
     pendingInvite: createPendingInviteStore(),
   };

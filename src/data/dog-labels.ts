@@ -27,6 +27,10 @@ export const AGE_GROUP_LABELS: Record<AgeGroup, string> = {
   senior: 'Senior',
 };
 
+export function listTemperamentLabels(temperament: Temperament[]): string[] {
+  return temperament.map((tag) => TEMPERAMENT_LABELS[tag]);
+}
+
 function createOptions<Value extends string>(
   values: readonly Value[],
   labels: Record<Value, string>,

@@ -30,6 +30,11 @@ export function formatDate(date: Date): string {
   return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
+/** For example "May 2024". */
+export function formatMonth(date: Date): string {
+  return date.toLocaleDateString('en-GB', { month: 'short', year: 'numeric' });
+}
+
 /** Formats an ISO timestamp relative to `now`. Hermes has no `Intl.RelativeTimeFormat`. */
 export function formatRelativeTime(timestamp: string, now: Date): string {
   const date = new Date(timestamp);
