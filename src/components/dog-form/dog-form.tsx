@@ -75,6 +75,7 @@ export function DogForm({ control, onSubmit }: DogFormProps): ReactNode {
         name="temperament"
         render={({ field }) => (
           <MultiChipGroup
+            threeColumns
             label="Temperament"
             options={TEMPERAMENT_OPTIONS}
             values={field.value}

@@ -16,6 +16,7 @@ type CommonProps<Value> = {
   error?: string;
   /** Lays the chips out in an even grid, for options that would leave one alone on a row. */
   twoColumns?: boolean;
+  threeColumns?: boolean;
 };
 
 type ChipGroupProps<Value> = CommonProps<Value> & {
@@ -63,6 +64,7 @@ function ChipList<Value>({
   options,
   error,
   twoColumns = false,
+  threeColumns = false,
   chipRole,
   isSelected,
   onPress,
@@ -82,7 +84,11 @@ function ChipList<Value>({
             icon={option.icon}
             selected={isSelected(option.value)}
             onPress={() => onPress(option.value)}
-            style={[styles.chip, twoColumns && styles.halfWidthChip]}
+            style={[
+              styles.chip,
+              twoColumns && styles.halfWidthChip,
+              threeColumns && styles.thirdWidthChip,
+            ]}
           />
         ))}
       </View>
@@ -100,4 +106,5 @@ const styles = StyleSheet.create({
   },
   chip: { flexGrow: 1 },
   halfWidthChip: { flexBasis: '40%' },
+  thirdWidthChip: { minWidth: '30%' },
 });
