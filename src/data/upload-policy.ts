@@ -2,7 +2,7 @@ import { calculateDistanceM, type Coordinates, type LocationFix } from '@/data/p
 
 export const UPLOAD_INTERVAL_MS = 60_000;
 const UPLOAD_DISTANCE_M = 50;
-export const MAX_FIX_AGE_MS = 2 * 60_000;
+const MAX_FIX_AGE_MS = 2 * 60_000;
 
 export interface Upload {
   position: Coordinates;

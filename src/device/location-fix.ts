@@ -1,8 +1,7 @@
 import { Accuracy, type LocationObject, type LocationOptions } from 'expo-location';
 
 import type { LocationFix } from '@/data/position';
-
-const MAX_FIX_AGE_MS = 2 * 60_000;
+import { isFixRecent } from '@/data/upload-policy';
 
 export const LOCATION_OPTIONS: LocationOptions = {
   accuracy: Accuracy.High,
@@ -12,10 +11,10 @@ export const LOCATION_OPTIONS: LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-/** Ignores old fixes: a cached one may have been measured at the owner's home. */
+/** Returns null unless `locations` has a recent one. */
 export function selectNewestFix(locations: LocationObject[]): LocationFix | null {
   const [newest] = [...locations].sort((first, second) => second.timestamp - first.timestamp);
-  if (!newest || Date.now() - newest.timestamp > MAX_FIX_AGE_MS) return null;
+  if (!newest || !isFixRecent(newest, Date.now())) return null;
 
   const { latitude, longitude, accuracy } = newest.coords;
   return { lat: latitude, lng: longitude, accuracyM: accuracy, timestamp: newest.timestamp };

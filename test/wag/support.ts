@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationFix } from '@/data/position';
 import { useToastStore } from '@/store/toast-store';
@@ -12,6 +12,7 @@ import { createFakeServices, FAKE_POSITION } from '../fakes/services';
 import { advanceTime, createDeferred, type EnvironmentOptions } from '../support/environment';
 import { flushUpdates, renderApp } from '../support/render-app';
 import { startCore } from '../support/start-core';
+import { closeSheetWithButton } from '../ui/sheet-helpers';
 
 const ALWAYS_GRANTED = {
   foregroundPermission: 'granted',
@@ -85,12 +86,10 @@ export async function renderHomeOnWag(
   options: EnvironmentOptions = {},
 ) {
   const app = await renderHome({ ...ALWAYS_GRANTED, ...deviceState }, options);
-  act(() =>
-    app.container.wag.savedStore.setState({
-      hasAcceptedIntroduction: true,
-      hasSeenBackgroundOffer: true,
-    }),
-  );
+  app.container.wag.savedStore.setState({
+    hasAcceptedIntroduction: true,
+    hasSeenBackgroundOffer: true,
+  });
   await pressSwitch();
   return app;
 }
@@ -101,5 +100,10 @@ export function getSwitch() {
 
 export async function pressSwitch() {
   fireEvent.press(getSwitch());
+  await flushUpdates();
+}
+
+export async function selectSheetButton(name: string | RegExp) {
+  await closeSheetWithButton(name);
   await flushUpdates();
 }

@@ -16,7 +16,7 @@ export function BackgroundPermissionSheet(): ReactNode {
     <PermissionSheet
       name="background-permission"
       title="Wag from your pocket?"
-      message="Keep your pin moving when you put your phone away."
+      message="Keep your pin moving with your phone away."
       footnote={`When your phone asks, choose “${SYSTEM_OPTION_LABEL}”.`}
       confirmLabel="Allow in the background"
       cancelLabel="Only while the app is open"
