@@ -2,6 +2,7 @@ import { createKeyedQueue, type KeyedQueue } from '@/lib/keyed-queue';
 import type { Services } from '@/lib/services';
 import { type Core, createCore } from '@/store/core';
 import { createDeckPreferences, type DeckPreferences } from '@/store/deck-preferences';
+import { createFeedbackDrafts, type FeedbackDrafts } from '@/store/feedback-drafts';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
 import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
 import { createWagController, type WagController } from '@/store/wag/controller';
@@ -11,6 +12,7 @@ export type Container = Core & {
   wag: WagController;
   deckPreferences: DeckPreferences;
   deckRequestQueue: KeyedQueue;
+  feedbackDrafts: FeedbackDrafts;
   feedbackOutbox: FeedbackOutbox;
   pendingInvite: PendingInviteStore;
 };
@@ -22,6 +24,7 @@ export function createContainer(services: Services): Container {
     wag: createWagController(core),
     deckPreferences: createDeckPreferences(core),
     deckRequestQueue: createKeyedQueue(),
+    feedbackDrafts: createFeedbackDrafts(core),
     feedbackOutbox: createFeedbackOutbox(core),
     pendingInvite: createPendingInviteStore(),
   };

@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 
-import type { ReportTarget } from '@/data/report';
+import { buildReportParams, type ReportTarget } from '@/data/report';
 
-export function openReport({ dog, subject, postId, isBlocked = false }: ReportTarget): void {
-  router.push({
-    pathname: '/feedback',
-    params: { dogId: dog.id, dogName: dog.name, subject, postId, isBlocked: String(isBlocked) },
-  });
+export function openReport(target: ReportTarget): void {
+  router.push({ pathname: '/feedback', params: buildReportParams(target) });
 }

@@ -24,7 +24,7 @@ const PACK_DEPENDENT_KEYS: QueryKey[] = [
   queryKeys.posts,
 ];
 
-async function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
+export async function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
   await Promise.all(
     keys.map(async (queryKey) => {
       // Invalidation alone reuses a first fetch in flight, whose response may predate the change.

@@ -14,8 +14,9 @@ type SettingsRowProps = {
   icon?: IconName;
   tone?: Tone;
   onPress?: () => void;
-  /** When set, the row is a radio button. */
+  /** When set, the row is a radio button or a checkbox, as `checkRole` says. */
   checked?: boolean;
+  checkRole?: 'radio' | 'checkbox';
   /** For a row that acts at once and opens no screen. */
   hideChevron?: boolean;
   /** Marks the row as having something unread. */
@@ -24,6 +25,11 @@ type SettingsRowProps = {
   children?: ReactNode;
 };
 
+const checkIcons = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 export function SettingsRow({
   label,
   subtitle,
@@ -31,13 +37,14 @@ export function SettingsRow({
   tone = 'accent',
   onPress,
   checked,
+  checkRole = 'radio',
   hideChevron = false,
   hasDot = false,
   children,
 }: SettingsRowProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  const isRadio = checked !== undefined;
+  const isCheckable = checked !== undefined;
 
   const content = (
     <>
@@ -55,9 +62,9 @@ export function SettingsRow({
         ) : null}
       </View>
       {hasDot && <DotBadge />}
-      {isRadio && (
+      {isCheckable && (
         <Icon
-          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={checkIcons[checkRole][checked ? 'on' : 'off']}
           size={24}
           color={checked ? 'textAccent' : 'textSecondary'}
         />
@@ -69,14 +76,14 @@ export function SettingsRow({
     <View>
       {onPress ? (
         <Touchable
-          role={isRadio ? 'radio' : 'button'}
+          role={isCheckable ? checkRole : 'button'}
           aria-checked={checked}
           aria-label={[label, subtitle, hasDot && 'unread'].filter(Boolean).join(', ')}
           onPress={() => onPress()}
           style={styles.row}
         >
           {content}
-          {!isRadio && !hideChevron && <Icon name="chevron-forward" color="textSecondary" />}
+          {!isCheckable && !hideChevron && <Icon name="chevron-forward" color="textSecondary" />}
         </Touchable>
       ) : (
         <View style={styles.row}>{content}</View>
