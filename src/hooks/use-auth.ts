@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { getMe, signIn, signUp } from '@/api/sdk.gen';
-import { useContainer } from '@/hooks/use-container';
 import type { SignInInput } from '@/api/types.gen';
+import { useContainer } from '@/hooks/use-container';
 import { getErrorMessage } from '@/lib/error-messages';
 import { showToast } from '@/store/toast-store';
 

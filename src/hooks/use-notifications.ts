@@ -7,6 +7,19 @@ import { useContainer } from '@/hooks/use-container';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import type { NotificationService } from '@/lib/services';
 
+const TAB_PATHNAMES = ['/', '/map', '/pack', '/search', '/messages', '/more'];
+
+function getPathname(route: string): string {
+  return route.split('?')[0];
+}
+
+function openRoute(route: string): void {
+  // From a screen above the tabs, `navigate` would mount a second tab navigator.
+  const isCoveredTab = router.canDismiss() && TAB_PATHNAMES.includes(getPathname(route));
+  if (isCoveredTab) router.dismissTo(route as Href);
+  else router.navigate(route as Href);
+}
+
 async function registerForNotifications(notifications: NotificationService): Promise<void> {
   if (!(await notifications.requestPermission())) return;
   const pushToken = await notifications.getPushToken();
@@ -19,14 +32,12 @@ export function useNotifications(): void {
   const pathname = usePathname();
 
   useSocketEvent('notification', (notification) => {
-    const isRouteOpen = focusManager.isFocused() && notification.route?.split('?')[0] === pathname;
+    const isRouteOpen =
+      focusManager.isFocused() && getPathname(notification.route ?? '') === pathname;
     if (!isRouteOpen) void notifications.showNotification(notification);
   });
 
-  useEffect(
-    () => notifications.subscribeToTaps((route) => router.navigate(route as Href)),
-    [notifications],
-  );
+  useEffect(() => notifications.subscribeToTaps(openRoute), [notifications]);
 
   useEffect(() => {
     // Notifications arrive over the socket without a push token, and the next launch tries again.

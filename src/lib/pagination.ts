@@ -9,7 +9,7 @@ export interface Page<Item> {
   next_cursor: string | null;
 }
 
-type Cursor = string | undefined;
+type Cursor = string | null;
 
 /** The cached form of a paged list. */
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
@@ -26,7 +26,7 @@ export function createPagedQuery<Item>(
   return {
     queryKey,
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam)).data,
-    initialPageParam: undefined,
+    initialPageParam: null,
     getNextPageParam: (page) => page.next_cursor,
     select: flattenPages,
   };

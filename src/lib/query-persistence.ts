@@ -30,7 +30,7 @@ const PERSISTED_KEYS: QueryKey[] = [
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Android cannot read an AsyncStorage value of more than 2 MB. */
-const MAX_PAGE_COUNT = 3;
+const MAX_PAGE_COUNT = 5;
 
 const SUCCESS_STATE: Partial<QueryState> = {
   status: 'success',

@@ -69,6 +69,16 @@ test('an unreadable keychain offers a retry and keeps the session', async () => 
   expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
 });
 
+test('a render error shows a friendly screen', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const MapView = () => {
+    throw new Error('render failure');
+  };
+  await renderApp('/home-area', { services: { ...createFakeServices(), MapView } });
+  expect(screen.getByText('We dropped the ball')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
 test.each([
   { isSignedIn: true, expectedPathname: '/' },
   { isSignedIn: false, expectedPathname: '/sign-in' },

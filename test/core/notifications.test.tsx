@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createFakeServices } from '../fakes/services';
 import { setForeground } from '../support/environment';
@@ -30,6 +31,14 @@ test('tapping a notification opens its route', async () => {
   await socket.emitToClient('notification', NOTIFICATION);
   await act(async () => services.device.tapNotification(0));
   expect(screen).toHavePathname('/messages');
+});
+
+test('tapping a notification for a tab closes the screens above the tabs', async () => {
+  const { services, socket } = await renderApp('/home-area');
+  await socket.emitToClient('notification', { ...NOTIFICATION, route: '/map?dogId=scout' });
+  await act(async () => services.device.tapNotification(0));
+  expect(screen).toHavePathnameWithParams('/map?dogId=scout');
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('the push token is uploaded', async () => {

@@ -31,13 +31,13 @@ test('the feed survives a failed refetch and a restart, without the error', asyn
 
 test('only the first pages of a long list are saved', async () => {
   const { subject: queryClient, restartCore } = await startCore(getQueryClient);
-  const pageParams = ['a', 'b', 'c', 'd'];
+  const pageParams = ['a', 'b', 'c', 'd', 'e', 'f'];
   queryClient.setQueryData(queryKeys.feed, {
     pages: pageParams.map(() => buildPage()),
     pageParams,
   });
   const { subject: restoredClient } = await restartCore();
-  expect(restoredClient.getQueryData(queryKeys.feed)).toHaveProperty('pages.length', 3);
+  expect(restoredClient.getQueryData(queryKeys.feed)).toHaveProperty('pages.length', 5);
 });
 
 test('no coordinate is saved', async () => {

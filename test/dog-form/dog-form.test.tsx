@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
+import { confirmDiscard } from '../support/discard';
 import { UPLOADED_PHOTO_URL } from '../support/environment';
 import { buildDog } from '../support/factories';
 import { pressButton, renderApp } from '../support/render-app';
+import { closeSheetWithButton } from '../ui/sheet-helpers';
 
 const NEW_ACCOUNT = { dog: null, home_area: null };
 
@@ -101,8 +103,7 @@ test('going back with changes can be cancelled', async () => {
   await renderApp('/edit-dog');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Sir Biscuit');
   await pressButton('Back');
-  await pressButton('Keep editing');
-  await waitFor(() => expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen());
+  await closeSheetWithButton('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sir Biscuit');
 });
 
@@ -110,6 +111,6 @@ test('going back with changes leaves after Discard', async () => {
   await renderApp('/edit-dog');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Sir Biscuit');
   await pressButton('Back');
-  await pressButton('Discard');
-  await waitFor(() => expect(screen).toHavePathname('/'));
+  await confirmDiscard();
+  expect(screen).toHavePathname('/');
 });

@@ -7,10 +7,10 @@ import { INSTALLATION_KEY, SESSION_TOKEN_KEY } from '@/lib/token-storage';
 import type { Core } from '@/store/core';
 import { dismissToast } from '@/store/toast-store';
 
+import { buildMe, buildPage, buildWagStatus, MY_DOG_ID } from './factories';
 import { type FakeResponses, installFakeApi } from '../fakes/api';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { installFakeSocket } from '../fakes/socket';
-import { buildMe, buildPage, buildWagStatus, MY_DOG_ID } from './factories';
 
 export const SESSION_TOKEN = 'first-token';
 export const UPLOADED_PHOTO_URL = '/media/uploaded';

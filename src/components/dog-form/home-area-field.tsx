@@ -6,7 +6,6 @@ import { HomeAreaChooser } from '@/components/home-area/home-area-chooser';
 import { HomeAreaSummary } from '@/components/home-area/home-area-summary';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { SectionHeading } from '@/components/ui/section-heading';
 import { spacing } from '@/constants/theme';
 import type { CachedHomeArea } from '@/data/home-area';
 import type { DogFormValues } from '@/hooks/use-dog-form';
@@ -19,11 +18,13 @@ export function HomeAreaField({ control, savedHomeArea }: HomeAreaFieldProps): R
 
   return (
     <Card variant="outlined" style={styles.card}>
-      <SectionHeading title="Home area" />
+      <AppText role="heading" variant="heading">
+        Home area
+      </AppText>
       {homeArea ? (
         <HomeAreaSummary homeArea={homeArea} />
       ) : (
-        <AppText variant="callout">Add one to meet nearby pups, or leave it for later.</AppText>
+        <AppText variant="callout">Optional. Add one to meet nearby pups.</AppText>
       )}
       <HomeAreaChooser compact value={homeArea} onChange={onChange} />
     </Card>

@@ -5,7 +5,7 @@ import { HomeAreaMapModal } from '@/components/home-area/home-area-map-modal';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
-import { getHomeAreaCenter, type CachedHomeArea } from '@/data/home-area';
+import { type CachedHomeArea, getHomeAreaCenter } from '@/data/home-area';
 import type { Coordinates } from '@/data/position';
 import { useContainer } from '@/hooks/use-container';
 import { useFindMapCenter, useLocateHomeArea, useSaveHomeArea } from '@/hooks/use-home-area';
@@ -30,11 +30,11 @@ export function HomeAreaChooser({
   const locateArea = useLocateHomeArea();
   const findMapCenter = useFindMapCenter();
   const center = getHomeAreaCenter(value);
-  const buttonProps = { compact, disabled, style: compact && styles.compactButton };
+  const buttonProps = { compact, disabled };
 
   return (
     <View style={styles.chooser}>
-      <View style={[styles.buttons, compact && styles.compactButtons]}>
+      <View style={styles.buttons}>
         <Button
           {...buttonProps}
           label="Use my location"
@@ -90,6 +90,4 @@ export function SavedHomeAreaChooser(): ReactNode {
 const styles = StyleSheet.create({
   chooser: { alignSelf: 'stretch', gap: spacing.md },
   buttons: { gap: spacing.sm },
-  compactButtons: { flexDirection: 'row', flexWrap: 'wrap' },
-  compactButton: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HomeAreaMap } from '@/components/home-area/home-area-map';
 import { Banner } from '@/components/ui/banner';
 import { radii } from '@/constants/theme';
-import { getHomeAreaCenter, type CachedHomeArea } from '@/data/home-area';
+import { type CachedHomeArea, getHomeAreaCenter } from '@/data/home-area';
 import { useContainer } from '@/hooks/use-container';
 
 export function HomeAreaSummary({ homeArea }: { homeArea: CachedHomeArea }): ReactNode {
