@@ -1,0 +1,77 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Photo } from '@/components/ui/photo';
+import { useZoom } from '@/components/ui/use-zoom';
+import { darkTheme, spacing } from '@/constants/theme';
+
+type PhotoViewerProps = {
+  /** The viewer is closed while this is null. */
+  url: string | null;
+  /** Read by screen readers. */
+  label?: string;
+  onClose: () => void;
+};
+
+export function PhotoViewer({ url, label = 'Photo', onClose }: PhotoViewerProps): ReactNode {
+  return (
+    <Modal
+      aria-label={label}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={url !== null}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        {url !== null && <ZoomablePhoto url={url} label={label} onClose={onClose} />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function ZoomablePhoto({ url, label, onClose }: PhotoViewerProps & { url: string }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { gesture, style, isZoomed, toggleZoom } = useZoom(onClose);
+
+  return (
+    <>
+      <StatusBar style="light" />
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, style]}>
+            <Photo url={url} label={label} contentFit="contain" style={styles.photo} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={[styles.buttons, { top: insets.top + spacing.md }]}>
+        <IconButton icon="close" label="Close photo" onPress={onClose} />
+        <IconButton
+          icon={isZoomed ? 'contract' : 'expand'}
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          onPress={toggleZoom}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: darkTheme.colors.background },
+  fill: { flex: 1 },
+  photo: { flex: 1, backgroundColor: 'transparent' },
+  buttons: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});
