@@ -12,9 +12,9 @@ from sqlalchemy import (
     SQLColumnExpression,
     TableValuedAlias,
     and_,
+    bindparam,
     cast,
     func,
-    literal,
 )
 
 EARTH_RADIUS_KM = 6371.0
@@ -37,6 +37,12 @@ class Position(NamedTuple):
 class SqlPosition(NamedTuple):
     lat: SQLColumnExpression[Any]
     lng: SQLColumnExpression[Any]
+
+
+# Statement parameters. build_center_parameters and list_nearby_cells give their values.
+CENTER = SqlPosition(bindparam("center_lat", type_=Double), bindparam("center_lng", type_=Double))
+LNG_RADIUS = bindparam("lng_radius", type_=Double[float]())
+NEARBY_CELLS = bindparam("nearby_cells", type_=ARRAY(Integer, dimensions=1))
 
 
 def calculate_distance_km(start: Position, end: Position) -> float:
@@ -62,16 +68,23 @@ def calculate_longitude_radius(lat: float) -> float:
     return min(180, NEARBY_RADIUS_DEGREES / math.cos(math.radians(poleward_lat)))
 
 
-def is_in_nearby_box(position: SqlPosition, center: Position) -> ColumnElement[bool]:
-    """An indexable superset of the nearby circle. At the antimeridian it bounds latitude only."""
-    lat_condition = position.lat.between(
-        center.lat - NEARBY_RADIUS_DEGREES, center.lat + NEARBY_RADIUS_DEGREES
-    )
+def build_center_parameters(center: Position | None) -> dict[str, float | None]:
+    if center is None:
+        return {"center_lat": None, "center_lng": None, "lng_radius": None}
     lng_radius = calculate_longitude_radius(center.lat)
+    # A box across the antimeridian bounds latitude only.
     if abs(center.lng) + lng_radius >= 180:
-        return lat_condition
+        lng_radius = 360
+    return {"center_lat": center.lat, "center_lng": center.lng, "lng_radius": lng_radius}
+
+
+def is_in_nearby_box(position: SqlPosition) -> ColumnElement[bool]:
+    """An indexable superset of the nearby circle around CENTER."""
     return and_(
-        lat_condition, position.lng.between(center.lng - lng_radius, center.lng + lng_radius)
+        position.lat.between(
+            CENTER.lat - NEARBY_RADIUS_DEGREES, CENTER.lat + NEARBY_RADIUS_DEGREES
+        ),
+        position.lng.between(CENTER.lng - LNG_RADIUS, CENTER.lng + LNG_RADIUS),
     )
 
 
@@ -118,10 +131,9 @@ def list_nearby_cells(home_cell: int | None) -> tuple[int, ...]:
     return () if home_cell is None else tuple(list_cells_near_position(get_cell_center(home_cell)))
 
 
-def build_nearby_cell_table(home_cell: int | None) -> TableValuedAlias:
-    """The cells near `home_cell` as rows of (cell, rank). Rank 1 is the nearest."""
-    cells = literal(list_nearby_cells(home_cell), ARRAY(Integer, dimensions=1))
-    return func.unnest(cells).table_valued("cell", with_ordinality="rank").render_derived()
+def build_nearby_cell_table() -> TableValuedAlias:
+    """NEARBY_CELLS as rows of (cell, rank). Rank 1 is the nearest."""
+    return func.unnest(NEARBY_CELLS).table_valued("cell", with_ordinality="rank").render_derived()
 
 
 def calculate_rough_distance_km(cell: int | None, other_cell: int | None) -> int | None:

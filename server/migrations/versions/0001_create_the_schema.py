@@ -100,7 +100,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_dogs_owner_id")),
         sa.UniqueConstraint("photo_id", name=op.f("uq_dogs_photo_id")),
     )
-    op.create_index(op.f("ix_dogs_home_cell_id"), "dogs", ["home_cell", "id"], unique=False)
+    op.create_index(
+        op.f("ix_dogs_home_cell_id"),
+        "dogs",
+        ["home_cell", "id"],
+        unique=False,
+        postgresql_include=["owner_id", "size", "birth_date", "temperament"],
+    )
     op.create_table(
         "socket_connections",
         sa.Column("id", sa.Text(), nullable=False),
@@ -160,6 +166,7 @@ def upgrade() -> None:
         "dog_name_words",
         sa.Column("dog_id", sa.Uuid(), nullable=False),
         sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("all_words", sa.Text(), nullable=False),
         sa.Column("home_cell", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["dog_id"], ["dogs.id"], name=op.f("fk_dog_name_words_dog_id"), ondelete="CASCADE"
@@ -171,9 +178,14 @@ def upgrade() -> None:
         "dog_name_words",
         ["home_cell", "word", "dog_id"],
         unique=False,
+        postgresql_include=["all_words"],
     )
     op.create_index(
-        op.f("ix_dog_name_words_word_dog_id"), "dog_name_words", ["word", "dog_id"], unique=False
+        op.f("ix_dog_name_words_word_dog_id"),
+        "dog_name_words",
+        ["word", "dog_id"],
+        unique=False,
+        postgresql_include=["all_words", "home_cell"],
     )
     op.create_table(
         "invites",
@@ -282,6 +294,7 @@ def upgrade() -> None:
         "posts",
         ["home_cell", "created_at", "id"],
         unique=False,
+        postgresql_include=["dog_id"],
     )
     op.create_table(
         "skips",
@@ -295,6 +308,13 @@ def upgrade() -> None:
             ["skipped_dog"], ["dogs.id"], name=op.f("fk_skips_skipped_dog"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("dog_id", "skipped_dog", name=op.f("pk_skips")),
+    )
+    op.create_index(
+        op.f("ix_skips_dog_id_until"),
+        "skips",
+        ["dog_id", "until"],
+        unique=False,
+        postgresql_include=["skipped_dog"],
     )
     op.create_index(op.f("ix_skips_skipped_dog"), "skips", ["skipped_dog"], unique=False)
     op.create_index(op.f("ix_skips_until"), "skips", ["until"], unique=False)
@@ -336,6 +356,13 @@ def upgrade() -> None:
             ["dog_id"], ["dogs.id"], name=op.f("fk_wag_statuses_dog_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("dog_id", name=op.f("pk_wag_statuses")),
+    )
+    op.create_index(
+        op.f("ix_wag_statuses_dog_id"),
+        "wag_statuses",
+        ["dog_id"],
+        unique=False,
+        postgresql_where=sa.text("lat IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_wag_statuses_lat_lng"),
@@ -464,9 +491,41 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="NOT is_read",
     )
+    op.create_table(
+        "tagged_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hashtag", sa.Text(collation="C"), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("home_cell", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["posts.id"], name=op.f("fk_tagged_posts_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", "hashtag", name=op.f("pk_tagged_posts")),
+    )
+    op.create_index(
+        op.f("ix_tagged_posts_dog_id_hashtag_created_at_id"),
+        "tagged_posts",
+        ["dog_id", "hashtag", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tagged_posts_hashtag_home_cell_created_at_id"),
+        "tagged_posts",
+        ["hashtag", "home_cell", "created_at", "id"],
+        unique=False,
+        postgresql_include=["dog_id"],
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_tagged_posts_hashtag_home_cell_created_at_id"),
+        table_name="tagged_posts",
+        postgresql_include=["dog_id"],
+    )
+    op.drop_index(op.f("ix_tagged_posts_dog_id_hashtag_created_at_id"), table_name="tagged_posts")
+    op.drop_table("tagged_posts")
     op.drop_index("ix_messages_unread", table_name="messages", postgresql_where="NOT is_read")
     op.drop_index(op.f("ix_messages_conversation_id_sequence_number"), table_name="messages")
     op.drop_table("messages")
@@ -479,13 +538,23 @@ def downgrade() -> None:
         table_name="wag_statuses",
         postgresql_where=sa.text("lat IS NOT NULL"),
     )
+    op.drop_index(
+        op.f("ix_wag_statuses_dog_id"),
+        table_name="wag_statuses",
+        postgresql_where=sa.text("lat IS NOT NULL"),
+    )
     op.drop_table("wag_statuses")
     op.drop_index(op.f("ix_wag_alerts_user_id"), table_name="wag_alerts")
     op.drop_table("wag_alerts")
     op.drop_index(op.f("ix_skips_until"), table_name="skips")
     op.drop_index(op.f("ix_skips_skipped_dog"), table_name="skips")
+    op.drop_index(
+        op.f("ix_skips_dog_id_until"), table_name="skips", postgresql_include=["skipped_dog"]
+    )
     op.drop_table("skips")
-    op.drop_index(op.f("ix_posts_home_cell_created_at_id"), table_name="posts")
+    op.drop_index(
+        op.f("ix_posts_home_cell_created_at_id"), table_name="posts", postgresql_include=["dog_id"]
+    )
     op.drop_index(op.f("ix_posts_dog_id_created_at_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_index(
@@ -501,8 +570,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_redeemed_by"), table_name="invites")
     op.drop_index(op.f("ix_invites_from_dog"), table_name="invites")
     op.drop_table("invites")
-    op.drop_index(op.f("ix_dog_name_words_word_dog_id"), table_name="dog_name_words")
-    op.drop_index(op.f("ix_dog_name_words_home_cell_word_dog_id"), table_name="dog_name_words")
+    op.drop_index(
+        op.f("ix_dog_name_words_word_dog_id"),
+        table_name="dog_name_words",
+        postgresql_include=["all_words", "home_cell"],
+    )
+    op.drop_index(
+        op.f("ix_dog_name_words_home_cell_word_dog_id"),
+        table_name="dog_name_words",
+        postgresql_include=["all_words"],
+    )
     op.drop_table("dog_name_words")
     op.drop_index(op.f("ix_conversations_dog_b"), table_name="conversations")
     op.drop_table("conversations")
@@ -510,7 +587,11 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
-    op.drop_index(op.f("ix_dogs_home_cell_id"), table_name="dogs")
+    op.drop_index(
+        op.f("ix_dogs_home_cell_id"),
+        table_name="dogs",
+        postgresql_include=["owner_id", "size", "birth_date", "temperament"],
+    )
     op.drop_table("dogs")
     op.drop_index(
         "ix_media_unattached", table_name="media", postgresql_where=sa.text("NOT is_attached")

@@ -1,21 +1,44 @@
+import asyncio
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Select, and_, any_, delete, literal, or_, select, true, union
+from sqlalchemy import (
+    CompoundSelect,
+    Executable,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    or_,
+    select,
+    true,
+    union,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from wagalong.alerts.schemas import WagAlertView
 from wagalong.context import Context, Runtime, open_context
-from wagalong.geo import Position, build_distance_km, list_cells_near_position
+from wagalong.geo import (
+    NEARBY_CELLS,
+    Position,
+    build_center_parameters,
+    build_distance_km,
+    list_cells_near_position,
+)
 from wagalong.models.dog import Dog
-from wagalong.models.user import AlertScope, User
+from wagalong.models.user import AlertScope, User, Visibility
 from wagalong.models.wag import WagAlert, WagStatus
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.push import PushNotification, notify_user
+from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
 from wagalong.visibility import (
     PIN_POSITION,
+    DogId,
     Viewer,
     ViewerDog,
     ViewerStatus,
@@ -23,7 +46,7 @@ from wagalong.visibility import (
     is_in_pack_of,
     is_pin_visible_to,
     select_pack_member_ids,
-    select_wagging_ids_near,
+    select_wagging_ids_near_center,
 )
 
 ALERT_INTERVAL = timedelta(hours=2)
@@ -40,9 +63,9 @@ def build_notification(dog: Dog, sent_at: datetime) -> PushNotification:
     )
 
 
-def select_alert_pairs(now: datetime) -> Select[UUID, UUID]:
+def select_alert_pairs() -> Select[UUID, UUID]:
     """Each (Wagging dog id, recipient id) that visibility, scope and radius allow."""
-    viewer = Viewer(ViewerDog.id, build_viewer_position(now))
+    viewer = Viewer(ViewerDog.id, build_viewer_position(NOW))
     is_in_scope = or_(
         Recipient.alert_scope == AlertScope.ALL,
         and_(Recipient.alert_scope == AlertScope.PACK, is_in_pack_of(ViewerDog.id)),
@@ -57,7 +80,7 @@ def select_alert_pairs(now: datetime) -> Select[UUID, UUID]:
         .join(ViewerStatus, ViewerStatus.dog_id == ViewerDog.id)
         .join(Recipient, Recipient.id == ViewerDog.owner_id)
         .where(
-            is_pin_visible_to(viewer, now),
+            is_pin_visible_to(viewer, NOW),
             is_in_scope,
             is_in_radius.is_not(False),
             Recipient.suspended_at.is_(None),
@@ -73,46 +96,79 @@ async def send_wag_alerts(runtime: Runtime, dog: Dog, position: Position) -> Non
     notification = build_notification(dog, context.now)
     for user_id in user_ids:
         await notify_user(runtime.push_sender, user_id, notification)
+        # A send to a user without a socket never suspends, so this loop would stall requests.
+        await asyncio.sleep(0)
 
 
-async def claim_recipients(context: Context, dog: Dog, position: Position) -> Sequence[UUID]:
-    """One upsert enforces ALERT_INTERVAL under concurrent switches and across processes."""
-    nearby_cells = literal(list_cells_near_position(position), ARRAY(Integer))
-    candidate_ids = union(
-        select_pack_member_ids(dog.id),
-        select_wagging_ids_near(position),
-        select(Dog.id).where(Dog.home_cell == any_(nearby_cells)).correlate(None),
+def select_candidate_ids(dog_id: DogId) -> CompoundSelect[UUID]:
+    """An indexed superset of the recipients' dogs; select_alert_pairs makes the decision."""
+    can_alert_strangers = (
+        select(User.id)
+        .join(Dog)
+        .where(Dog.id == dog_id, User.visibility == Visibility.ALL)
+        .correlate(None)
+        .exists()
     )
+    return union(
+        select_pack_member_ids(dog_id),
+        select_wagging_ids_near_center().where(can_alert_strangers),
+        select(Dog.id)
+        .where(Dog.home_cell == any_(NEARBY_CELLS), can_alert_strangers)
+        .correlate(None),
+    )
+
+
+@cache
+def build_alert_upsert() -> Executable:
+    """One upsert enforces ALERT_INTERVAL under concurrent switches and across processes."""
+    dog_id = bindparam("wagging_dog_id", type_=Uuid())
     alerts = (
-        select_alert_pairs(context.now)
-        .add_columns(literal(context.now))
-        .where(Dog.id == dog.id, ViewerDog.id.in_(candidate_ids))
+        select_alert_pairs()
+        .add_columns(NOW)
+        .where(Dog.id == dog_id, ViewerDog.id.in_(select_candidate_ids(dog_id)))
         # Concurrent upserts lock their rows in the same order.
         .order_by(Recipient.id)
     )
-    user_ids = await context.session.scalars(
+    return (
         insert(WagAlert)
         .from_select(["dog_id", "user_id", "sent_at"], alerts)
         .on_conflict_do_update(
             index_elements=[WagAlert.dog_id, WagAlert.user_id],
-            set_={"sent_at": context.now},
-            where=WagAlert.sent_at <= context.now - ALERT_INTERVAL,
+            set_={"sent_at": NOW},
+            where=WagAlert.sent_at <= NOW - ALERT_INTERVAL,
         )
         .returning(WagAlert.user_id)
+        # By default the session takes the parameters of an INSERT for column values.
+        .execution_options(dml_strategy="raw")
     )
+
+
+async def claim_recipients(context: Context, dog: Dog, position: Position) -> Sequence[UUID]:
+    parameters = {
+        "now": context.now,
+        "wagging_dog_id": dog.id,
+        "nearby_cells": list_cells_near_position(position),
+        **build_center_parameters(position),
+    }
+    user_ids = await context.session.scalars(build_alert_upsert(), parameters)
     return user_ids.all()
+
+
+@cache
+def select_alert_page() -> AnySelect:
+    statement = (
+        select_alert_pairs()
+        .add_columns(Dog, WagAlert.sent_at)
+        .join(WagAlert, and_(WagAlert.dog_id == Dog.id, WagAlert.user_id == Recipient.id))
+        .where(ViewerDog.id == VIEWER_ID, WagAlert.sent_at > NOW - ALERT_INTERVAL)
+    )
+    return select_newest_first(statement, WagAlert.sent_at, WagAlert.dog_id)
 
 
 async def list_alerts(context: Context, dog: Dog, paginator: Paginator) -> Page[WagAlertView]:
     """The recent alerts whose conditions still hold."""
-    statement = (
-        select_alert_pairs(context.now)
-        .add_columns(Dog, WagAlert.sent_at)
-        .join(WagAlert, and_(WagAlert.dog_id == Dog.id, WagAlert.user_id == Recipient.id))
-        .where(Recipient.id == dog.owner_id, WagAlert.sent_at > context.now - ALERT_INTERVAL)
-    )
-    result = await context.session.execute(
-        paginator.select_newest_first(statement, WagAlert.sent_at, WagAlert.dog_id)
+    result = await execute_for_viewer(
+        context, dog, select_alert_page(), **paginator.build_newest_first_parameters()
     )
     return paginator.build_page(
         result.all(),

@@ -2,10 +2,17 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    bindparam,
+    delete,
+    select,
+)
 
 from wagalong.context import Context
 from wagalong.errors import ErrorCode, ForbiddenError, UnauthorizedError
@@ -43,13 +50,18 @@ async def authenticate_token(context: Context, token: str) -> Account:
     return await get_account(context, UUID(claims["sid"]))
 
 
-async def get_account(context: Context, auth_session_id: UUID) -> Account:
-    result = await context.session.execute(
+@cache
+def select_account() -> Select[User, Dog]:
+    return (
         select(User, Dog)
         .join_from(AuthSession, User)
         .outerjoin(Dog)
-        .where(AuthSession.id == auth_session_id)
+        .where(AuthSession.id == bindparam("auth_session_id"))
     )
+
+
+async def get_account(context: Context, auth_session_id: UUID) -> Account:
+    result = await context.session.execute(select_account(), {"auth_session_id": auth_session_id})
     row = result.one_or_none()
     if row is None:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's session has been revoked")

@@ -12,7 +12,7 @@ from wagalong.models.block import Block
 from wagalong.models.dog import Dog
 from wagalong.models.pack import PackMembership, PackRequest, RequestStatus
 from wagalong.pack.queries import is_membership_between, is_request_between
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.realtime import Event
 from wagalong.visibility import has_blocked, is_suspended
 
@@ -24,7 +24,8 @@ async def list_blocked_dogs(context: Context, dog: Dog, paginator: Paginator) ->
         .where(Block.blocker_dog == dog.id, ~is_suspended())
     )
     result = await context.session.execute(
-        paginator.select_newest_first(statement, Block.created_at, Block.blocked_dog)
+        select_newest_first(statement, Block.created_at, Block.blocked_dog),
+        paginator.build_newest_first_parameters(),
     )
     return paginator.build_page(
         result.all(),

@@ -1,8 +1,14 @@
-from datetime import datetime
-from typing import Any
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, select, true
+from sqlalchemy import (
+    Uuid,
+    bindparam,
+    exists,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import aliased
 
 from wagalong.chat.queries import (
@@ -21,14 +27,15 @@ from wagalong.models.chat import Conversation, Message
 from wagalong.models.dog import Dog
 from wagalong.models.wag import WagStatus
 from wagalong.pack.queries import is_membership_between
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.rate_limiter import RateLimit
+from wagalong.statements import NOW, VIEWER_ID, AnyRow, AnySelect, execute_for_viewer
 from wagalong.visibility import is_hidden_from, is_suspended, is_wagging_in_pack_of
 
 NEW_CONVERSATION_LIMIT = RateLimit("conversation", "20 per day", ErrorCode.TOO_MANY_CONVERSATIONS)
 
 
-def select_conversations(dog: Dog, now: datetime) -> Select[*tuple[Any, ...]]:
+def select_conversations() -> AnySelect:
     """The rows that build_conversation_view reads."""
     is_in_conversation = Message.conversation_id == Conversation.id
     newest_message = (
@@ -43,27 +50,43 @@ def select_conversations(dog: Dog, now: datetime) -> Select[*tuple[Any, ...]]:
             Conversation,
             Dog,
             aliased(Message, newest_message, name="last_message"),
-            is_wagging_in_pack_of(dog.id, now).label("is_wagging"),
-            is_hidden_from(dog.id).label("is_read_only"),
+            is_wagging_in_pack_of(VIEWER_ID, NOW).label("is_wagging"),
+            is_hidden_from(VIEWER_ID).label("is_read_only"),
             select(func.count())
-            .where(is_in_conversation, is_unread_by(dog.id))
+            .where(is_in_conversation, is_unread_by(VIEWER_ID))
             .label("unread_count"),
         )
-        .join_from(Conversation, Dog, is_other_member(dog.id))
+        .join_from(Conversation, Dog, is_other_member(VIEWER_ID))
         .join_from(Dog, WagStatus)
         .outerjoin(newest_message, true())
     )
 
 
-def select_conversation_with(
-    dog: Dog, other_dog_id: UUID, now: datetime
-) -> Select[*tuple[Any, ...]]:
-    return select_conversations(dog, now).where(
-        is_conversation_between(dog.id, other_dog_id), ~is_suspended()
+@cache
+def select_pair_conversation() -> AnySelect:
+    other_dog_id = bindparam("other_dog_id", type_=Uuid())
+    return select_conversations().where(
+        is_conversation_between(VIEWER_ID, other_dog_id), ~is_suspended()
     )
 
 
-def build_conversation_view(row: Row[*tuple[Any, ...]]) -> ConversationView:
+@cache
+def select_conversation_page() -> AnySelect:
+    """Chooses the page first, so that messages are read only for its conversations."""
+    listed_ids = (
+        select(Conversation.id)
+        .join(Dog, is_other_member(VIEWER_ID))
+        .where(is_listed_for(VIEWER_ID))
+    )
+    page = select_newest_first(listed_ids, Conversation.last_message_at, Conversation.id).subquery()
+    return (
+        select_conversations()
+        .join(page, page.c.id == Conversation.id)
+        .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
+    )
+
+
+def build_conversation_view(row: AnyRow) -> ConversationView:
     return ConversationView(
         id=row.Conversation.id,
         members=row.Conversation.members,
@@ -79,9 +102,8 @@ def build_conversation_view(row: Row[*tuple[Any, ...]]) -> ConversationView:
 async def list_conversations(
     context: Context, dog: Dog, paginator: Paginator
 ) -> Page[ConversationView]:
-    statement = select_conversations(dog, context.now).where(is_listed_for(dog.id))
-    result = await context.session.execute(
-        paginator.select_newest_first(statement, Conversation.last_message_at, Conversation.id)
+    result = await execute_for_viewer(
+        context, dog, select_conversation_page(), **paginator.build_newest_first_parameters()
     )
     return paginator.build_page(
         result.all(),
@@ -93,7 +115,9 @@ async def list_conversations(
 async def find_conversation(
     context: Context, dog: Dog, other_dog_id: UUID
 ) -> ConversationView | None:
-    result = await context.session.execute(select_conversation_with(dog, other_dog_id, context.now))
+    result = await execute_for_viewer(
+        context, dog, select_pair_conversation(), other_dog_id=other_dog_id
+    )
     row = result.one_or_none()
     return None if row is None else build_conversation_view(row)
 
@@ -112,6 +136,8 @@ async def open_conversation(context: Context, dog: Dog, other_dog_id: UUID) -> C
         await context.runtime.rate_limiter.record_hit(NEW_CONVERSATION_LIMIT, dog.id)
     dog_a, dog_b = sorted([dog.id, other_dog_id])
     context.session.add(Conversation(dog_a=dog_a, dog_b=dog_b))
-    result = await context.session.execute(select_conversation_with(dog, other_dog_id, context.now))
+    result = await execute_for_viewer(
+        context, dog, select_pair_conversation(), other_dog_id=other_dog_id
+    )
     await context.session.commit()
     return build_conversation_view(result.one())

@@ -1,11 +1,15 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import select, update
+from sqlalchemy import (
+    select,
+    update,
+)
 
 from wagalong.chat.queries import has_member, is_other_member, is_unread_by
 from wagalong.chat.schemas import MessageInput, MessageView
 from wagalong.context import Context
+from wagalong.dogs.queries import select_visible_dog
 from wagalong.errors import ErrorCode, ForbiddenError, NotFoundError
 from wagalong.locks import lock_dogs
 from wagalong.media.service import attach_media
@@ -15,7 +19,8 @@ from wagalong.pagination import Page, Paginator
 from wagalong.push import PushNotification, notify_user
 from wagalong.rate_limiter import RateLimit
 from wagalong.realtime import Event
-from wagalong.visibility import is_hidden_from, is_suspended
+from wagalong.statements import execute_for_viewer
+from wagalong.visibility import is_suspended
 
 MESSAGE_LIMIT = RateLimit("message", "120 per minute", ErrorCode.TOO_MANY_MESSAGES)
 MAX_NOTIFICATION_LENGTH = 200
@@ -94,16 +99,14 @@ async def send_message(context: Context, dog: Dog, body: MessageInput) -> Messag
 
 
 async def get_receiver_user_id(context: Context, dog: Dog, conversation: Conversation) -> UUID:
-    user_id = await context.session.scalar(
-        select(Dog.owner_id).where(
-            Dog.id == conversation.get_other_member(dog.id), ~is_hidden_from(dog.id)
-        )
-    )
-    if user_id is None:
+    receiver_id = conversation.get_other_member(dog.id)
+    result = await execute_for_viewer(context, dog, select_visible_dog(), dog_id=receiver_id)
+    receiver = result.scalar()
+    if receiver is None:
         raise ForbiddenError(
             ErrorCode.CONVERSATION_READ_ONLY, f"Conversation {conversation.id} is read-only"
         )
-    return user_id
+    return receiver.owner_id
 
 
 async def deliver_message(

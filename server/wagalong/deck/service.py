@@ -1,14 +1,15 @@
-from datetime import date, datetime, timedelta
+from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
-    ColumnElement,
+    Integer,
     Select,
+    any_,
+    bindparam,
     delete,
-    exists,
     literal,
-    or_,
     select,
     true,
     tuple_,
@@ -17,47 +18,44 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 
 from wagalong.context import Context
+from wagalong.deck.filters import build_filter_parameters, matches_filters
 from wagalong.deck.schemas import DeckCard, DeckFilters
-from wagalong.dogs.age import get_birth_date_ranges
 from wagalong.dogs.queries import get_visible_dog
 from wagalong.dogs.views import build_dog_card
-from wagalong.geo import build_nearby_cell_table
+from wagalong.geo import NEARBY_CELLS, build_nearby_cell_table, list_nearby_cells
 from wagalong.models.deck import Skip
 from wagalong.models.dog import Dog
 from wagalong.models.pack import PackRequest
 from wagalong.pack.queries import is_incoming_request, is_unrepeatable_request
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import FETCH_LIMIT, LAST_ID, Page, Paginator
+from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
 from wagalong.visibility import is_hidden_from, is_in_pack_of
 
 SKIP_DURATION = timedelta(days=30)
 
 # (rank of the home cell, dog id)
-SortKey = tuple[int, UUID]
-SORT_KEY = TypeAdapter(SortKey)
+SORT_KEY = TypeAdapter(tuple[int, UUID])
 # Sorts before the rank of every cell.
 REQUESTER_RANK = 0
 FIRST_KEY = (REQUESTER_RANK, UUID(int=0))
+
+LAST_RANK = bindparam("last_rank", type_=Integer())
+LAST_KEY = tuple_(LAST_RANK, LAST_ID)
 
 
 async def list_deck(
     context: Context, dog: Dog, filters: DeckFilters, paginator: Paginator
 ) -> Page[DeckCard]:
-    last_key = paginator.decode_cursor(SORT_KEY) or FIRST_KEY
-    eligible_dogs = (
-        select_eligible_dogs(dog, context.now)
-        .where(*build_filter_conditions(filters, context.now.date()))
-        .order_by(Dog.id)
-        .limit(paginator.fetch_limit)
-    )
-    candidates = union_all(
-        select_requesters(eligible_dogs, dog, last_key),
-        select_nearest(eligible_dogs, dog, last_key).limit(paginator.fetch_limit),
-    ).subquery()
-    result = await context.session.execute(
-        select(Dog, candidates.c.rank)
-        .join(candidates, candidates.c.id == Dog.id)
-        .order_by(candidates.c.rank, Dog.id)
-        .limit(paginator.fetch_limit)
+    last_rank, last_id = paginator.decode_cursor(SORT_KEY) or FIRST_KEY
+    result = await execute_for_viewer(
+        context,
+        dog,
+        select_deck_page(),
+        nearby_cells=list_nearby_cells(dog.home_cell),
+        last_rank=last_rank,
+        last_id=last_id,
+        fetch_limit=paginator.fetch_limit,
+        **build_filter_parameters(filters, context.now.date()),
     )
     return paginator.build_page(
         result.all(),
@@ -69,66 +67,71 @@ async def list_deck(
     )
 
 
-def select_eligible_dogs(viewer: Dog, now: datetime) -> Select[UUID]:
-    is_skipped = exists().where(
-        Skip.dog_id == viewer.id, Skip.skipped_dog == Dog.id, Skip.until > now
-    )
-    is_requested = exists().where(
-        is_unrepeatable_request(viewer.id, now), PackRequest.to_dog == Dog.id
-    )
-    return select(Dog.id).where(
-        Dog.id != viewer.id,
-        ~is_skipped,
-        ~is_requested,
-        ~is_in_pack_of(viewer.id),
-        ~is_hidden_from(viewer.id),
+@cache
+def select_deck_page() -> AnySelect:
+    candidates = union_all(select_requesters(), select_nearest()).subquery()
+    return (
+        select(Dog, candidates.c.rank)
+        .join(candidates, candidates.c.id == Dog.id)
+        .order_by(candidates.c.rank, Dog.id)
+        .limit(FETCH_LIMIT)
     )
 
 
-def build_filter_conditions(filters: DeckFilters, today: date) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
-    if filters.sizes:
-        conditions.append(Dog.size.in_(filters.sizes))
-    if filters.age_groups:
-        ranges = get_birth_date_ranges(today)
-        conditions.append(
-            or_(*(Dog.birth_date.between(*ranges[group]) for group in set(filters.age_groups)))
+def select_eligible_dogs() -> Select[UUID]:
+    # NOT IN reads a list once into a hash table; NOT EXISTS would probe an index for every dog.
+    skipped_ids = select(Skip.skipped_dog).where(Skip.dog_id == VIEWER_ID, Skip.until > NOW)
+    requested_ids = select(PackRequest.to_dog).where(is_unrepeatable_request(VIEWER_ID, NOW))
+    return (
+        select(Dog.id)
+        .where(
+            matches_filters(),
+            Dog.id != VIEWER_ID,
+            Dog.id.not_in(skipped_ids),
+            Dog.id.not_in(requested_ids),
+            ~is_in_pack_of(VIEWER_ID),
+            ~is_hidden_from(VIEWER_ID),
         )
-    if filters.temperaments:
-        conditions.append(Dog.temperament.overlap(filters.temperaments))
-    return conditions
-
-
-def select_requester_ids(viewer: Dog) -> Select[UUID]:
-    return select(PackRequest.from_dog).where(is_incoming_request(viewer.id))
-
-
-def select_requesters(
-    eligible_dogs: Select[UUID], viewer: Dog, last_key: SortKey
-) -> Select[UUID, int]:
-    rank = literal(REQUESTER_RANK).label("rank")
-    return eligible_dogs.add_columns(rank).where(
-        Dog.id.in_(select_requester_ids(viewer)),
-        Dog.home_cell.in_(select(build_nearby_cell_table(viewer.home_cell).c.cell)),
-        tuple_(rank, Dog.id) > last_key,
+        .order_by(Dog.id)
+        .limit(FETCH_LIMIT)
     )
 
 
-def select_nearest(
-    eligible_dogs: Select[UUID], viewer: Dog, last_key: SortKey
-) -> Select[UUID, int]:
-    """Reads cell by cell, nearest first, and stops once the page is full."""
-    cells = build_nearby_cell_table(viewer.home_cell)
-    cell_dogs = eligible_dogs.where(
-        Dog.home_cell == cells.c.cell,
-        Dog.id.not_in(select_requester_ids(viewer)),
-        tuple_(cells.c.rank, Dog.id) > last_key,
-    ).lateral()
+def select_requester_ids() -> Select[UUID]:
+    return select(PackRequest.from_dog).where(is_incoming_request(VIEWER_ID))
+
+
+def select_requesters() -> Select[UUID, int]:
+    rank = literal(REQUESTER_RANK).label("rank")
+    return (
+        select_eligible_dogs()
+        .add_columns(rank)
+        .where(
+            Dog.id.in_(select_requester_ids()),
+            Dog.home_cell == any_(NEARBY_CELLS),
+            tuple_(rank, Dog.id) > LAST_KEY,
+        )
+    )
+
+
+def select_nearest() -> Select[UUID, int]:
+    """Reads cell by cell, nearest first, and stops after the cell that fills the page."""
+    cells = build_nearby_cell_table()
+    cell_dogs = (
+        select_eligible_dogs()
+        .where(
+            Dog.home_cell == cells.c.cell,
+            Dog.id.not_in(select_requester_ids()),
+            tuple_(cells.c.rank, Dog.id) > LAST_KEY,
+        )
+        .lateral()
+    )
     return (
         select(cell_dogs.c.id, cells.c.rank)
         .join_from(cells, cell_dogs, true())
-        .where(cells.c.rank >= last_key[0])
-        .order_by(cells.c.rank, cell_dogs.c.id)
+        .where(cells.c.rank >= LAST_RANK)
+        .order_by(cells.c.rank)
+        .fetch(FETCH_LIMIT, with_ties=True)
     )
 
 

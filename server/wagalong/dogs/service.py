@@ -1,21 +1,33 @@
 from datetime import date, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, delete, or_
+from sqlalchemy import (
+    and_,
+    bindparam,
+    delete,
+    or_,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from wagalong.context import Context
 from wagalong.dogs.queries import build_search_result, select_dogs_with_relation
 from wagalong.dogs.schemas import DogInput, DogProfile
-from wagalong.dogs.search import split_search_words
+from wagalong.dogs.search import join_search_words, split_search_words
 from wagalong.errors import ErrorCode, InvalidFieldError, NotFoundError
 from wagalong.media.service import attach_media, delete_media_files, delete_media_rows
 from wagalong.models.dog import Dog, DogNameWord
 from wagalong.models.media import Media
 from wagalong.models.user import User
 from wagalong.models.wag import WagStatus
-from wagalong.viewers import build_viewer, get_viewer_position
-from wagalong.visibility import is_hidden_from, is_pin_visible_to, is_wagging, is_wagging_in_pack_of
+from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
+from wagalong.viewers import VIEWER, get_position_parameters
+from wagalong.visibility import (
+    is_hidden_from,
+    is_pin_visible_to,
+    is_wagging,
+    is_wagging_in_pack_of,
+)
 
 EARLIEST_BIRTH_DATE = date(1990, 1, 1)
 # The owner's calendar can be this far ahead of UTC.
@@ -59,9 +71,11 @@ async def upsert_dog(context: Context, user: User, body: DogInput) -> Dog:
 
 async def index_dog_name(context: Context, dog: Dog) -> None:
     await context.session.execute(delete(DogNameWord).where(DogNameWord.dog_id == dog.id))
+    words = split_search_words(dog.name)
+    all_words = join_search_words(words)
     context.session.add_all(
-        DogNameWord(dog_id=dog.id, word=word, home_cell=dog.home_cell)
-        for word in split_search_words(dog.name)
+        DogNameWord(dog_id=dog.id, word=word, all_words=all_words, home_cell=dog.home_cell)
+        for word in words
     )
 
 
@@ -76,19 +90,29 @@ async def replace_photo(context: Context, dog: Dog, photo_url: str | None) -> li
     return await delete_media_rows(context, Media.id == previous_photo_id)
 
 
-async def get_dog_profile(context: Context, viewer: Dog, dog_id: UUID) -> DogProfile:
-    position = await get_viewer_position(context, viewer.id)
+@cache
+def select_dog_profile() -> AnySelect:
     is_shown_wagging = or_(
-        and_(Dog.id == viewer.id, is_wagging(context.now)),
-        is_wagging_in_pack_of(viewer.id, context.now),
-        is_pin_visible_to(build_viewer(viewer.id, position), context.now),
+        and_(Dog.id == VIEWER_ID, is_wagging(NOW)),
+        is_wagging_in_pack_of(VIEWER_ID, NOW),
+        is_pin_visible_to(VIEWER, NOW),
     )
-    result = await context.session.execute(
-        select_dogs_with_relation(viewer, context.now)
+    return (
+        select_dogs_with_relation()
         .add_columns(is_shown_wagging.is_(True).label("is_wagging"))
         .join_from(Dog, User)
         .join_from(Dog, WagStatus)
-        .where(Dog.id == dog_id, ~is_hidden_from(viewer.id))
+        .where(Dog.id == bindparam("dog_id"), ~is_hidden_from(VIEWER_ID))
+    )
+
+
+async def get_dog_profile(context: Context, viewer: Dog, dog_id: UUID) -> DogProfile:
+    result = await execute_for_viewer(
+        context,
+        viewer,
+        select_dog_profile(),
+        dog_id=dog_id,
+        **await get_position_parameters(context, viewer),
     )
     row = result.one_or_none()
     if row is None:

@@ -6,6 +6,16 @@ from wagalong.dogs.age import get_age_group
 from wagalong.dogs.schemas import DogCard, DogDetails, DogSummary
 from wagalong.geo import calculate_rough_distance_km
 from wagalong.models.dog import Dog
+from wagalong.models.media import build_media_url
+from wagalong.statements import AnyRow
+
+# Long lists select these instead of Dog, whose instances are slow to create.
+DOG_SUMMARY_COLUMNS = (Dog.id, Dog.name, Dog.breed, Dog.photo_id)
+
+
+def build_dog_summary(row: AnyRow) -> DogSummary:
+    photo_url = build_media_url(row.photo_id) if row.photo_id else None
+    return DogSummary(id=row.id, name=row.name, breed=row.breed, photo_url=photo_url)
 
 
 def build_blocked_dog_summary(dog: Dog) -> DogSummary:

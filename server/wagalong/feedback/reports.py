@@ -1,6 +1,10 @@
 """Copies reported text, so that deleting the content does not erase the evidence."""
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import (
+    ColumnElement,
+    exists,
+    select,
+)
 
 from wagalong.chat.queries import is_conversation_between
 from wagalong.context import Context
@@ -13,7 +17,8 @@ from wagalong.models.feedback import Feedback, FeedbackTopic, ReportSubject
 from wagalong.models.post import Post
 from wagalong.models.user import User
 from wagalong.models.wag import WagStatus
-from wagalong.viewers import build_viewer, get_viewer_position
+from wagalong.statements import NOW, execute_for_viewer
+from wagalong.viewers import VIEWER, get_position_parameters
 from wagalong.visibility import has_blocked, is_pin_visible_to, is_suspended
 
 COPIED_MESSAGE_COUNT = 50
@@ -66,13 +71,16 @@ async def copy_profile(context: Context, reporter: Dog, dog: Dog) -> str | None:
 
 
 async def get_visible_note(context: Context, reporter: Dog, dog: Dog) -> str | None:
-    viewer = build_viewer(reporter.id, await get_viewer_position(context, reporter.id))
-    return await context.session.scalar(
+    statement = (
         select(WagStatus.note)
         .join(Dog)
         .join(User)
-        .where(Dog.id == dog.id, is_pin_visible_to(viewer, context.now))
+        .where(Dog.id == dog.id, is_pin_visible_to(VIEWER, NOW))
     )
+    result = await execute_for_viewer(
+        context, reporter, statement, **await get_position_parameters(context, reporter)
+    )
+    return result.scalar()
 
 
 async def copy_messages(context: Context, reporter: Dog, dog: Dog) -> str:

@@ -10,7 +10,7 @@ from wagalong.locks import lock_dogs
 from wagalong.media.service import attach_media
 from wagalong.models.dog import Dog
 from wagalong.models.feedback import Feedback
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.rate_limiter import RateLimit
 
 FEEDBACK_LIMIT = RateLimit("feedback", "20 per hour", ErrorCode.TOO_MANY_NOTES)
@@ -55,7 +55,8 @@ async def list_feedback(context: Context, dog: Dog, paginator: Paginator) -> Pag
         .where(Feedback.user_id == dog.owner_id)
     )
     result = await context.session.execute(
-        paginator.select_newest_first(statement, Feedback.created_at, Feedback.id)
+        select_newest_first(statement, Feedback.created_at, Feedback.id),
+        paginator.build_newest_first_parameters(),
     )
     return paginator.build_page(
         result.all(),

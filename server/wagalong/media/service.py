@@ -1,10 +1,20 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import cache
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    delete,
+    or_,
+    select,
+    update,
+)
 
 from wagalong.auth.sessions import Account
 from wagalong.chat.queries import is_listed_for, is_other_member
@@ -18,7 +28,8 @@ from wagalong.models.dog import Dog
 from wagalong.models.media import Media, build_media_url, parse_media_url
 from wagalong.models.post import Post
 from wagalong.rate_limiter import RateLimit
-from wagalong.visibility import is_hidden_from
+from wagalong.statements import VIEWER_ID
+from wagalong.visibility import DogId, is_hidden_from
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 UNATTACHED_RETENTION = timedelta(days=7)
@@ -67,11 +78,10 @@ async def attach_media(
 async def get_readable_path(
     context: Context, account: Account, media_id: UUID, size: PhotoSize
 ) -> Path:
-    is_readable = Media.owner_id == account.user.id
-    if account.dog is not None:
-        is_readable = or_(is_readable, has_parent_visible_to(account.dog.id))
+    viewer_id = account.dog.id if account.dog else None
     readable_id = await context.session.scalar(
-        select(Media.id).where(Media.id == media_id, ~Media.is_removed, is_readable)
+        select_readable_id(),
+        {"media_id": media_id, "user_id": account.user.id, "viewer_id": viewer_id},
     )
     path = storage.get_file_path(context.runtime.settings.media_directory, media_id, size)
     if readable_id is None or not path.is_file():
@@ -79,7 +89,17 @@ async def get_readable_path(
     return path
 
 
-def has_parent_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
+@cache
+def select_readable_id() -> Select[UUID]:
+    """VIEWER_ID is NULL for a user without a dog, who can read only their own uploads."""
+    is_readable = or_(
+        Media.owner_id == bindparam("user_id"),
+        and_(VIEWER_ID.is_not(None), has_parent_visible_to(VIEWER_ID)),
+    )
+    return select(Media.id).where(Media.id == bindparam("media_id"), ~Media.is_removed, is_readable)
+
+
+def has_parent_visible_to(viewer_id: DogId) -> ColumnElement[bool]:
     visible_dogs = select(Dog.id).where(~is_hidden_from(viewer_id))
     messages = (
         select(Message.id)

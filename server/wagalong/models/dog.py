@@ -18,7 +18,15 @@ class DogSize(StrEnum):
 
 class Dog(Base):
     __tablename__ = "dogs"
-    __table_args__ = (Index(None, "home_cell", "id"),)
+    __table_args__ = (
+        # Flip Pup rejects thousands of dogs from this index alone.
+        Index(
+            None,
+            "home_cell",
+            "id",
+            postgresql_include=["owner_id", "size", "birth_date", "temperament"],
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     owner_id: Mapped[UserReference] = mapped_column(unique=True)
@@ -43,9 +51,14 @@ class DogNameWord(Base):
     """The search index: one row per normalised word of a dog's name."""
 
     __tablename__ = "dog_name_words"
-    __table_args__ = (Index(None, "word", "dog_id"), Index(None, "home_cell", "word", "dog_id"))
+    __table_args__ = (
+        Index(None, "word", "dog_id", postgresql_include=["all_words", "home_cell"]),
+        Index(None, "home_cell", "word", "dog_id", postgresql_include=["all_words"]),
+    )
 
     dog_id: Mapped[DogReference] = mapped_column(primary_key=True)
     word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # Every word of the name, so a search for several words reads one index range.
+    all_words: Mapped[str]
     # A copy of Dog.home_cell.
     home_cell: Mapped[int | None]

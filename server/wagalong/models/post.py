@@ -13,7 +13,7 @@ class Post(Base):
     __table_args__ = (
         UniqueConstraint("dog_id", "client_id"),
         Index(None, "dog_id", "created_at", "id"),
-        Index(None, "home_cell", "created_at", "id"),
+        Index(None, "home_cell", "created_at", "id", postgresql_include=["dog_id"]),
     )
 
     id: Mapped[PrimaryKey]
@@ -23,5 +23,21 @@ class Post(Base):
     caption: Mapped[str]
     hashtags: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # A copy of the author's current Dog.home_cell.
+    home_cell: Mapped[int | None]
+    created_at: Mapped[datetime]
+
+
+class TaggedPost(Base):
+    """The index of the hashtag feeds: one row per hashtag, with copies of the post's columns."""
+
+    __tablename__ = "tagged_posts"
+    __table_args__ = (
+        Index(None, "dog_id", "hashtag", "created_at", "id"),
+        Index(None, "hashtag", "home_cell", "created_at", "id", postgresql_include=["dog_id"]),
+    )
+
+    id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True)
+    hashtag: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    dog_id: Mapped[UUID]
     home_cell: Mapped[int | None]
     created_at: Mapped[datetime]

@@ -25,6 +25,7 @@ class WagStatus(Base):
             "state = 'nap' OR num_nulls(lat, lng, started_at) = 0", name="wag_has_position"
         ),
         Index(None, "lat", "lng", postgresql_where=text("lat IS NOT NULL")),
+        Index(None, "dog_id", postgresql_where=text("lat IS NOT NULL")),
     )
 
     dog_id: Mapped[DogReference] = mapped_column(primary_key=True)

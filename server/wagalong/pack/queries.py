@@ -1,9 +1,10 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_
 
 from wagalong.models.pack import PackMembership, PackRequest, RequestStatus
+from wagalong.visibility import DogId, Time
 
 DECLINE_COOLDOWN = timedelta(days=30)
 
@@ -18,11 +19,11 @@ def is_request_between(dog_id: UUID, other_dog_id: UUID) -> ColumnElement[bool]:
     return and_(PackRequest.from_dog.in_(pair), PackRequest.to_dog.in_(pair))
 
 
-def is_incoming_request(dog_id: UUID) -> ColumnElement[bool]:
+def is_incoming_request(dog_id: DogId) -> ColumnElement[bool]:
     return and_(PackRequest.to_dog == dog_id, PackRequest.status == RequestStatus.PENDING)
 
 
-def is_unrepeatable_request(dog_id: UUID, now: datetime) -> ColumnElement[bool]:
+def is_unrepeatable_request(dog_id: DogId, now: Time) -> ColumnElement[bool]:
     """A request from `dog_id` that is pending or was recently declined."""
     return and_(
         PackRequest.from_dog == dog_id,
@@ -33,6 +34,6 @@ def is_unrepeatable_request(dog_id: UUID, now: datetime) -> ColumnElement[bool]:
     )
 
 
-def is_outgoing_request(dog_id: UUID, now: datetime) -> ColumnElement[bool]:
+def is_outgoing_request(dog_id: DogId, now: Time) -> ColumnElement[bool]:
     """The sender is not told of a decline, so during the cooldown it looks unanswered."""
     return and_(is_unrepeatable_request(dog_id, now), PackRequest.status != RequestStatus.CANCELLED)

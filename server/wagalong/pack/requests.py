@@ -1,7 +1,14 @@
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    delete,
+    exists,
+    select,
+)
 
 from wagalong.context import Context
 from wagalong.dogs.queries import get_visible_dog
@@ -18,29 +25,35 @@ from wagalong.pack.queries import (
     is_unrepeatable_request,
 )
 from wagalong.pack.schemas import PackRequestView, RequestDirection
-from wagalong.pagination import Page, Paginator
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.push import PushNotification, notify_user
 from wagalong.realtime import Event
+from wagalong.statements import NOW, VIEWER_ID, execute_for_viewer
 from wagalong.visibility import is_hidden_from
 
 # A request that is cancelled and sent again within this interval notifies only once.
 NOTIFICATION_INTERVAL = timedelta(days=1)
 
 
-async def list_requests(
-    context: Context, dog: Dog, direction: RequestDirection, paginator: Paginator
-) -> Page[PackRequestView]:
+@cache
+def select_request_page(direction: RequestDirection) -> Select[PackRequest, Dog]:
     if direction == RequestDirection.INCOMING:
-        other_dog_id, condition = PackRequest.from_dog, is_incoming_request(dog.id)
+        other_dog_id, condition = PackRequest.from_dog, is_incoming_request(VIEWER_ID)
     else:
-        other_dog_id, condition = PackRequest.to_dog, is_outgoing_request(dog.id, context.now)
+        other_dog_id, condition = PackRequest.to_dog, is_outgoing_request(VIEWER_ID, NOW)
     statement = (
         select(PackRequest, Dog)
         .join(Dog, Dog.id == other_dog_id)
-        .where(condition, ~is_hidden_from(dog.id))
+        .where(condition, ~is_hidden_from(VIEWER_ID))
     )
-    result = await context.session.execute(
-        paginator.select_newest_first(statement, PackRequest.created_at, PackRequest.id)
+    return select_newest_first(statement, PackRequest.created_at, PackRequest.id)
+
+
+async def list_requests(
+    context: Context, dog: Dog, direction: RequestDirection, paginator: Paginator
+) -> Page[PackRequestView]:
+    result = await execute_for_viewer(
+        context, dog, select_request_page(direction), **paginator.build_newest_first_parameters()
     )
     return paginator.build_page(
         result.all(),

@@ -1,7 +1,11 @@
 import re
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 
 from wagalong.context import Context
 from wagalong.dogs.queries import get_visible_dog
@@ -10,10 +14,11 @@ from wagalong.locks import lock_dogs
 from wagalong.media.service import attach_media, delete_media_files, delete_media_rows
 from wagalong.models.dog import Dog
 from wagalong.models.media import Media
-from wagalong.models.post import Post
-from wagalong.pagination import Page, Paginator
+from wagalong.models.post import Post, TaggedPost
+from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.posts.schemas import PostInput, PostView
-from wagalong.posts.views import build_post_view, load_post_page, select_posts
+from wagalong.posts.views import build_post_page, build_post_view, select_posts
+from wagalong.statements import VIEWER_ID, AnySelect, execute_for_viewer
 
 HASHTAG_PATTERN = re.compile(r"#([a-z0-9_]+)")
 
@@ -22,12 +27,17 @@ def parse_hashtags(caption: str) -> list[str]:
     return list(dict.fromkeys(HASHTAG_PATTERN.findall(caption.lower())))
 
 
+@cache
+def select_own_post() -> AnySelect:
+    return select_posts().where(Post.dog_id == VIEWER_ID, Post.client_id == bindparam("client_id"))
+
+
 async def create_post(context: Context, dog: Dog, body: PostInput) -> PostView:
     """A repeated client_id returns the stored post."""
     # Serialises this with a resend and with a change of the home cell that the post copies.
     await lock_dogs(context, dog.id)
-    statement = select_posts(dog).where(Post.dog_id == dog.id, Post.client_id == body.client_id)
-    row = (await context.session.execute(statement)).one_or_none()
+    result = await execute_for_viewer(context, dog, select_own_post(), client_id=body.client_id)
+    row = result.one_or_none()
     if row is None:
         post = Post(
             dog_id=dog.id,
@@ -39,17 +49,45 @@ async def create_post(context: Context, dog: Dog, body: PostInput) -> PostView:
             created_at=context.now,
         )
         context.session.add(post)
-        row = (await context.session.execute(statement)).one()
+        await context.session.flush()
+        index_hashtags(context, post)
+        result = await execute_for_viewer(context, dog, select_own_post(), client_id=body.client_id)
+        row = result.one()
         await context.session.commit()
     return build_post_view(row)
+
+
+def index_hashtags(context: Context, post: Post) -> None:
+    context.session.add_all(
+        TaggedPost(
+            id=post.id,
+            hashtag=hashtag,
+            dog_id=post.dog_id,
+            home_cell=post.home_cell,
+            created_at=post.created_at,
+        )
+        for hashtag in post.hashtags
+    )
+
+
+@cache
+def select_dog_post_page() -> AnySelect:
+    statement = select_posts().where(Post.dog_id == bindparam("dog_id"))
+    return select_newest_first(statement, Post.created_at, Post.id)
 
 
 async def list_dog_posts(
     context: Context, viewer: Dog, dog_id: UUID, paginator: Paginator
 ) -> Page[PostView]:
     await get_visible_dog(context, viewer, dog_id)
-    statement = select_posts(viewer).where(Post.dog_id == dog_id)
-    return await load_post_page(context, statement, paginator)
+    result = await execute_for_viewer(
+        context,
+        viewer,
+        select_dog_post_page(),
+        dog_id=dog_id,
+        **paginator.build_newest_first_parameters(),
+    )
+    return build_post_page(result.all(), paginator)
 
 
 async def delete_post(context: Context, dog: Dog, post_id: UUID) -> None:

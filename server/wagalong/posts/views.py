@@ -1,28 +1,30 @@
-from typing import Any
+from collections.abc import Sequence
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import (
+    select,
+)
 
-from wagalong.context import Context
 from wagalong.models.dog import Dog
 from wagalong.models.media import Media, build_media_url
 from wagalong.models.post import Post
 from wagalong.pagination import Page, Paginator
 from wagalong.posts.schemas import PostView
+from wagalong.statements import VIEWER_ID, AnyRow, AnySelect
 from wagalong.visibility import is_in_pack_of
 
 
-def select_posts(viewer: Dog) -> Select[*tuple[Any, ...]]:
+def select_posts() -> AnySelect:
     """The rows that build_post_view reads."""
     return (
         select(
-            Post, Dog, Media.width, Media.height, is_in_pack_of(viewer.id).label("is_pack_member")
+            Post, Dog, Media.width, Media.height, is_in_pack_of(VIEWER_ID).label("is_pack_member")
         )
         .join_from(Post, Dog)
         .join(Media, Media.id == Post.image_id)
     )
 
 
-def build_post_view(row: Row[*tuple[Any, ...]]) -> PostView:
+def build_post_view(row: AnyRow) -> PostView:
     post = row.Post
     return PostView(
         id=post.id,
@@ -39,14 +41,7 @@ def build_post_view(row: Row[*tuple[Any, ...]]) -> PostView:
     )
 
 
-async def load_post_page(
-    context: Context, statement: Select[*tuple[Any, ...]], paginator: Paginator
-) -> Page[PostView]:
-    result = await context.session.execute(
-        paginator.select_newest_first(statement, Post.created_at, Post.id)
-    )
+def build_post_page(rows: Sequence[AnyRow], paginator: Paginator) -> Page[PostView]:
     return paginator.build_page(
-        result.all(),
-        get_key=lambda row: (row.Post.created_at, row.Post.id),
-        build_item=build_post_view,
+        rows, get_key=lambda row: (row.Post.created_at, row.Post.id), build_item=build_post_view
     )

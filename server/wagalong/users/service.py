@@ -7,7 +7,7 @@ from wagalong.errors import ErrorCode
 from wagalong.geo import Position, get_cell, get_cell_center
 from wagalong.locks import lock_dogs
 from wagalong.models.dog import Dog, DogNameWord
-from wagalong.models.post import Post
+from wagalong.models.post import Post, TaggedPost
 from wagalong.rate_limiter import RateLimit
 from wagalong.users.schemas import AlertRadiusKm, HomeArea, Me, MeInput
 from wagalong.wag.service import emit_wag_changed
@@ -54,8 +54,6 @@ async def set_home_area(context: Context, dog: Dog, position: Position) -> None:
 async def store_home_cell(context: Context, dog: Dog, cell: int | None) -> None:
     await lock_dogs(context, dog.id)
     dog.home_cell = cell
-    await context.session.execute(
-        update(DogNameWord).where(DogNameWord.dog_id == dog.id).values(home_cell=cell)
-    )
-    await context.session.execute(update(Post).where(Post.dog_id == dog.id).values(home_cell=cell))
+    for model in (DogNameWord, Post, TaggedPost):
+        await context.session.execute(update(model).filter_by(dog_id=dog.id).values(home_cell=cell))
     await context.session.commit()
