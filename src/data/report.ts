@@ -29,7 +29,7 @@ export const REASON_LABELS: Record<ReportReason, string> = {
 
 const SUBJECT_LABELS: Record<ReportSubject, string> = {
   profile: 'profile',
-  pin: 'pin on the Map',
+  pin: 'Map pin',
   post: 'post',
   conversation: 'messages',
 };

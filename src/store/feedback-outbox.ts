@@ -43,5 +43,5 @@ export function describeQueuedNote({ status, errorCode }: QueuedNote): string {
   if (status === 'refused' || errorCode === 'too_many_notes') {
     return ERROR_MESSAGES[errorCode ?? 'unknown'];
   }
-  return 'Saved. We’ll send it once we can connect.';
+  return 'Saved. We’ll send it when we can.';
 }

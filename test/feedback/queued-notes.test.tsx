@@ -87,6 +87,13 @@ test('a refused note keeps its text and is marked as not sent', async () => {
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 });
 
+test('a note refused with the session gets no thank-you toast', async () => {
+  await sendNoteWithFailure(new HttpFailure(401, 'invalid_token'));
+
+  expect(screen.getByText(ERROR_MESSAGES.invalid_token)).toBeOnTheScreen();
+  expect(screen.queryByText(/Thank you!/)).not.toBeOnTheScreen();
+});
+
 test('a refused note can be sent again', async () => {
   await sendNoteWithFailure(new HttpFailure(422, 'invalid_upload'));
 

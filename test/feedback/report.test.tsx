@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ReportTarget } from '@/data/report';
 import { openReport } from '@/lib/open-report';
+import { queryKeys } from '@/lib/query-keys';
 
 import { createFeedbackResponses, getNoteInput, NOTE_TEXT, pressRadio, typeNote } from './helpers';
 import { type FakeResponses, HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import { advanceTime, createDeferred, setOnline } from '../support/environment';
+import { buildPage, buildPost } from '../support/factories';
 import { flushUpdates, pressButton, renderApp } from '../support/render-app';
 
 const BLOCK = 'PUT /blocks/{id}';
@@ -45,6 +47,16 @@ describe('a report', () => {
     expect(screen.getByText('Zoë & Co? 100%’s messages')).toBeOnTheScreen();
   });
 
+  test('about a loaded post shows its caption', async () => {
+    const { container } = await renderApp('/feedback');
+    const post = buildPost({ caption: 'Cheap puppies' });
+    container.queryClient.setQueryData(queryKeys.dogPosts, { pages: [buildPage([post])] });
+
+    await navigateToReport({ dog: post.dog, subject: 'post', postId: post.id });
+
+    expect(screen.getByText('Cheap puppies')).toBeOnTheScreen();
+  });
+
   test('cannot be sent without a reason', async () => {
     await renderReport();
 
@@ -63,7 +75,7 @@ describe('a report', () => {
     });
   });
 
-  test('includes details of any length', async () => {
+  test('accepts details shorter than a note', async () => {
     const { api } = await renderReport();
     fireEvent.changeText(getDetailsInput(), ' ads ');
 

@@ -29,7 +29,7 @@ const THANK_YOU_MESSAGE = 'Thank you! Your note is with the team.';
 
 export function NoteForm(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const { feedbackOutbox } = useContainer();
+  const { feedbackOutbox, session } = useContainer();
   const { draft, updateDraft, clearDraft } = useFeedbackDraft();
   const { text, topic, screenshot } = draft;
   const tooShortHint = getTooShortHint(text);
@@ -40,6 +40,8 @@ export function NoteForm(): ReactNode {
     const firstAttempt = feedbackOutbox.enqueue({ body: text.trim(), topic }, screenshot);
     clearDraft();
     const queuedNote = await firstAttempt;
+    // An ended session empties the outbox, which must not be taken for a delivery.
+    if (session.store.getState().status !== 'signed-in') return;
     showToast({ message: queuedNote ? describeQueuedNote(queuedNote) : THANK_YOU_MESSAGE });
   }
 

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryFallback } from '@/components/ui/query-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useContentPadding } from '@/components/ui/use-content-padding';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useContainer } from '@/hooks/use-container';
 import { useFeedbackNotes, useMarkRepliesRead } from '@/hooks/use-feedback';
 import { useOutboxEntries } from '@/hooks/use-outbox';
@@ -89,7 +89,6 @@ export function NoteList({ form }: { form: ReactNode }): ReactNode {
       {unseenNote && (
         <Button
           compact
-          variant="secondary"
           icon="arrow-down"
           label="New reply"
           onPress={() => scrollToNote(unseenNote)}
@@ -106,5 +105,5 @@ export function NoteList({ form }: { form: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
   heading: { marginTop: spacing.xl, marginBottom: spacing.sm },
-  replyButton: { position: 'absolute', alignSelf: 'center' },
+  replyButton: { position: 'absolute', alignSelf: 'center', borderRadius: radii.pill },
 });

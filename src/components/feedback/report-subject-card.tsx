@@ -40,7 +40,7 @@ export function ReportSubjectCard({ target }: { target: ReportTarget }): ReactNo
           </AppText>
         ) : null}
         <AppText variant="caption" color="textAccent">
-          {`The team will see ${COPIED_CONTENT[target.subject]}. We won’t say who told us.`}
+          {`The team will see ${COPIED_CONTENT[target.subject]}. Your report is confidential.`}
         </AppText>
       </View>
     </View>
