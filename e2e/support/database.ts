@@ -24,3 +24,7 @@ export function queryRows(sql: string, variables: Variables = {}): Record<string
   const query = `WITH result AS (${sql}) SELECT coalesce(json_agg(result), '[]') FROM result`;
   return JSON.parse(executeSql(query, variables));
 }
+
+export function runOperatorScript(name: string, variables: Variables) {
+  executeSql(`\\include server/sql/${name}.sql`, variables);
+}
