@@ -1,16 +1,15 @@
 """Generated pairs of dogs, and the visibility and alert rules in plain Python."""
 
 import math
+import operator
 from dataclasses import dataclass
 
 from hypothesis import strategies
 
-from wagalong.geo import Position, calculate_distance_km
+from wagalong.geo import EARTH_RADIUS_KM, Position, calculate_distance_km
 
-KILOMETERS_PER_DEGREE = 111
-# Two positions within this offset of one centre are over 10 km apart in about a third of cases.
-MAX_OFFSET_M = 8000
-CENTERS = [Position(51.5, -0.1), Position(0, 0), Position(-16.8, 180), Position(84, -179.9)]
+HOME_AREAS = [Position(51.5, -0.1), Position(0, 0), Position(-16.8, 179.99), Position(84, -179.9)]
+RADII_KM = [10, 5, 3, 1]
 
 
 @dataclass(frozen=True)
@@ -66,35 +65,51 @@ def is_alert_expected(scenario):
     return scenario.minutes_since_alert is None or scenario.minutes_since_alert >= 120
 
 
-@strategies.composite
-def generate_positions(draw, center):
-    offsets = strategies.integers(-MAX_OFFSET_M, MAX_OFFSET_M)
-    north, east = (draw(offsets) / 1000 / KILOMETERS_PER_DEGREE for _ in range(2))
-    lng = center.lng + east / math.cos(math.radians(center.lat))
-    return Position(center.lat + north, (lng + 180) % 360 - 180)
+def move_position(start, distance_km, bearing_degrees):
+    """The destination along a great circle."""
+    lat, bearing = math.radians(start.lat), math.radians(bearing_degrees)
+    angle = distance_km / EARTH_RADIUS_KM
+    end_lat = math.asin(
+        math.sin(lat) * math.cos(angle) + math.cos(lat) * math.sin(angle) * math.cos(bearing)
+    )
+    lng_offset = math.atan2(
+        math.sin(bearing) * math.sin(angle) * math.cos(lat),
+        math.cos(angle) - math.sin(lat) * math.sin(end_lat),
+    )
+    return Position(math.degrees(end_lat), (start.lng + math.degrees(lng_offset) + 180) % 360 - 180)
 
 
-def round_to_home_area(position):
-    return Position(round(position.lat, 2), round(position.lng, 2))
+def generate_wags_around(origin):
+    """Each position is 2 m or 400 m to either side of a radius that a rule uses."""
+    distances_km = strategies.builds(
+        operator.add,
+        strategies.sampled_from(RADII_KM),
+        strategies.sampled_from([-0.002, 0.002, -0.4, 0.4]),
+    )
+    return strategies.builds(
+        Wag,
+        position=strategies.builds(
+            move_position, strategies.just(origin), distances_km, strategies.integers(0, 359)
+        ),
+        minutes_since_upload=strategies.sampled_from([0, 1, 29, 30]),
+        minutes_until_end=strategies.sampled_from([None, 120, 1, 0]),
+    )
 
 
 @strategies.composite
 def generate_scenarios(draw):
-    positions = generate_positions(draw(strategies.sampled_from(CENTERS)))
-    wags = strategies.builds(
-        Wag,
-        position=positions,
-        minutes_since_upload=strategies.sampled_from([0, 1, 29, 30]),
-        minutes_until_end=strategies.sampled_from([None, 120, 1, 0]),
-    )
+    home = draw(strategies.sampled_from(HOME_AREAS))
+    viewer_wag = draw(generate_wags_around(home) | strategies.none())
+    origins = [home, viewer_wag.position] if viewer_wag else [home]
+    # A block decides the outcome alone, so it is drawn less often.
     relations = 3 * ["stranger", "pack"] + ["blocks_viewer", "blocked_by_viewer"]
     return Scenario(
-        wag=draw(wags),
+        wag=draw(strategies.sampled_from(origins).flatmap(generate_wags_around)),
         visibility=draw(strategies.sampled_from(["all", "pack"])),
         relation=draw(strategies.sampled_from(relations)),
-        viewer_wag=draw(wags | strategies.none()),
-        viewer_home=draw(positions.map(round_to_home_area) | strategies.none()),
+        viewer_wag=viewer_wag,
+        viewer_home=draw(strategies.sampled_from([home, home, None])),
         alert_scope=draw(strategies.sampled_from(["all", "pack", "off"])),
-        alert_radius_km=draw(strategies.sampled_from([10, 5, 3, 1])),
+        alert_radius_km=draw(strategies.sampled_from(RADII_KM)),
         minutes_since_alert=draw(strategies.sampled_from([None, 121, 120, 119])),
     )
