@@ -4,8 +4,10 @@ import { type Core, createCore } from '@/store/core';
 import { createDeckPreferences, type DeckPreferences } from '@/store/deck-preferences';
 import { createFeedbackDrafts, type FeedbackDrafts } from '@/store/feedback-drafts';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
+import { createNotificationOffer, type NotificationOfferStore } from '@/store/notification-offer';
 import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
 import { createWagController, type WagController } from '@/store/wag/controller';
+import { watchWagAlerts } from '@/store/wag-alerts';
 
 /** The app's long-lived objects, shared by the screens and the background location task. */
 export type Container = Core & {
@@ -15,6 +17,7 @@ export type Container = Core & {
   feedbackDrafts: FeedbackDrafts;
   feedbackOutbox: FeedbackOutbox;
   pendingInvite: PendingInviteStore;
+  notificationOffer: NotificationOfferStore;
 };
 
 export function createContainer(services: Services): Container {
@@ -27,7 +30,9 @@ export function createContainer(services: Services): Container {
     feedbackDrafts: createFeedbackDrafts(core),
     feedbackOutbox: createFeedbackOutbox(core),
     pendingInvite: createPendingInviteStore(),
+    notificationOffer: createNotificationOffer(core),
   };
+  watchWagAlerts(core);
   void core.session.restore();
   return container;
 }

@@ -1,27 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
-import { type Href, router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { updateMe } from '@/api/sdk.gen';
 import { useContainer } from '@/hooks/use-container';
+import { useHasNotificationPermission } from '@/hooks/use-notification-permission';
 import { useSocketEvent } from '@/hooks/use-socket-event';
+import { getPathname, openRoute } from '@/lib/open-route';
 import type { NotificationService } from '@/lib/services';
+import { presentNotification } from '@/store/present-notification';
+import { isWagAlert } from '@/store/wag-alerts';
 
-const TAB_PATHNAMES = ['/', '/map', '/pack', '/search', '/messages', '/more'];
-
-function getPathname(route: string): string {
-  return route.split('?')[0];
-}
-
-function openRoute(route: string): void {
-  // From a screen above the tabs, `navigate` would mount a second tab navigator.
-  const isCoveredTab = router.canDismiss() && TAB_PATHNAMES.includes(getPathname(route));
-  if (isCoveredTab) router.dismissTo(route as Href);
-  else router.navigate(route as Href);
-}
-
-async function registerForNotifications(notifications: NotificationService): Promise<void> {
-  if (!(await notifications.requestPermission())) return;
+async function uploadPushToken(notifications: NotificationService): Promise<void> {
   const pushToken = await notifications.getPushToken();
   if (pushToken !== null) await updateMe({ body: { push_token: pushToken } });
 }
@@ -30,17 +20,20 @@ async function registerForNotifications(notifications: NotificationService): Pro
 export function useNotifications(): void {
   const { notifications } = useContainer().services;
   const pathname = usePathname();
+  const hasPermission = useHasNotificationPermission();
 
   useSocketEvent('notification', (notification) => {
+    // `watchWagAlerts` shows these.
+    if (isWagAlert(notification)) return;
     const isRouteOpen =
       focusManager.isFocused() && getPathname(notification.route ?? '') === pathname;
-    if (!isRouteOpen) void notifications.showNotification(notification);
+    if (!isRouteOpen) void presentNotification(notifications, notification);
   });
 
   useEffect(() => notifications.subscribeToTaps(openRoute), [notifications]);
 
   useEffect(() => {
     // Notifications arrive over the socket without a push token, and the next launch tries again.
-    registerForNotifications(notifications).catch(() => undefined);
-  }, [notifications]);
+    if (hasPermission) uploadPushToken(notifications).catch(() => undefined);
+  }, [notifications, hasPermission]);
 }

@@ -4,6 +4,8 @@ import { queryKeys } from '@/lib/query-keys';
 import type { AppSocket } from '@/lib/socket';
 
 const WAG_DEPENDENT_KEYS: QueryKey[] = [
+  // The owner may have changed their visibility on another phone.
+  queryKeys.me,
   queryKeys.wag,
   queryKeys.mapPins,
   queryKeys.pack,

@@ -1,5 +1,5 @@
 /**
- * The key prefix of each API resource. A query appends its parameters, as in
+ * The key prefix of each cached resource. A query appends its parameters, as in
  * `[...queryKeys.dog, dogId]`, and invalidating the prefix reaches all of them.
  */
 export const queryKeys = {
@@ -14,7 +14,8 @@ export const queryKeys = {
   blocks: ['blocks'],
   wag: ['wag'],
   mapPins: ['map-pins'],
-  alerts: ['alerts'],
+  napFix: ['nap-fix'],
+  notificationPermission: ['notification-permission'],
   /** The list. Append a dog's id for the conversation with that dog. */
   conversations: ['conversations'],
   messages: ['messages'],
