@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DotBadge } from '@/components/ui/count-badge';
@@ -17,6 +17,8 @@ type SettingsRowProps = {
   /** When set, the row is a radio button or a checkbox, as `checkRole` says. */
   checked?: boolean;
   checkRole?: 'radio' | 'checkbox';
+  /** Shows a spinner in place of the check mark. */
+  busy?: boolean;
   /** For a row that acts at once and opens no screen. */
   hideChevron?: boolean;
   /** Marks the row as having something unread. */
@@ -38,6 +40,7 @@ export function SettingsRow({
   onPress,
   checked,
   checkRole = 'radio',
+  busy = false,
   hideChevron = false,
   hasDot = false,
   children,
@@ -62,7 +65,8 @@ export function SettingsRow({
         ) : null}
       </View>
       {hasDot && <DotBadge />}
-      {isCheckable && (
+      {busy && <ActivityIndicator aria-hidden color={colors.textAccent} />}
+      {isCheckable && !busy && (
         <Icon
           name={checkIcons[checkRole][checked ? 'on' : 'off']}
           size={24}
@@ -78,6 +82,7 @@ export function SettingsRow({
         <Touchable
           role={isCheckable ? checkRole : 'button'}
           aria-checked={checked}
+          aria-busy={busy}
           aria-label={[label, subtitle, hasDot && 'unread'].filter(Boolean).join(', ')}
           onPress={() => onPress()}
           style={styles.row}

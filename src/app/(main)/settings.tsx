@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { AlertSettings } from '@/components/settings/alert-settings';
+import { PrivacySettings } from '@/components/settings/privacy-settings';
+import { VisibilitySettings } from '@/components/settings/visibility-settings';
+import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { StackPage } from '@/components/ui/stack-page';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useMyDog } from '@/hooks/use-me';
+
+export default function SettingsScreen(): ReactNode {
+  const dog = useMyDog();
+  const isOnline = useIsOnline();
+  return (
+    <StackPage title="Settings">
+      <ScrollContent>
+        {!isOnline && (
+          <Banner tone="offline" message="You’re offline. Reconnect to change your settings." />
+        )}
+        <VisibilitySettings />
+        <AlertSettings />
+        <PrivacySettings />
+        <Banner
+          icon="battery-half"
+          message="Wagging in the background can drain your battery. Switch to NAP when play is over."
+        />
+        <AppText variant="caption" color="textSecondary" align="center">
+          Your location is only used to show {dog.name} to the people you choose.
+        </AppText>
+      </ScrollContent>
+    </StackPage>
+  );
+}
