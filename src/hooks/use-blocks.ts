@@ -26,6 +26,7 @@ export function useBlockDog(): UseMutationResult<unknown, Error, string> {
     mutationFn: (dogId) => blockDog({ path: { dog_id: dogId } }),
     onSuccess: (_response, dogId) => {
       setCachedRelation(queryClient, dogId, 'none');
+      queryClient.setQueryData([...queryKeys.dog, dogId], null);
       void invalidatePackQueries(queryClient);
     },
   });
@@ -40,6 +41,7 @@ export function useUnblockDog(): UseMutationResult<unknown, Error, string> {
         queryKeys.blocks,
         updatePages<DogSummary>((dogs) => dogs.filter(({ id }) => id !== dogId)),
       );
+      queryClient.removeQueries({ queryKey: [...queryKeys.dog, dogId] });
       void invalidatePackQueries(queryClient);
     },
   });

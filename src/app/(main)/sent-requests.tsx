@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FlipPupButton } from '@/components/flip-pup/flip-pup-button';
 import { DogCardRow } from '@/components/pack/dog-card-row';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -31,7 +31,7 @@ export default function SentRequestsScreen(): ReactNode {
         )}
         emptyState={
           <EmptyState title="No requests waiting" text="Pups you invite to your Pack appear here.">
-            <Button icon="paw" label="Play Flip Pup" onPress={() => router.navigate('/flip-pup')} />
+            <FlipPupButton />
           </EmptyState>
         }
       />

@@ -50,7 +50,7 @@ export function BlockSheet({ dog, onBlocked, ...sheetProps }: BlockSheetProps): 
       {...sheetProps}
       destructive
       title={`Block ${dog?.name}?`}
-      message="We won’t tell their owner. You can unblock in Settings."
+      message={'We won’t tell their owner.\nYou can unblock in Settings.'}
       confirmLabel="Block"
       busy={blockDog.isPending}
       onConfirm={confirmBlock}

@@ -14,13 +14,14 @@ import { sizes } from '@/constants/theme';
 import { useDogProfile } from '@/hooks/use-dog-profile';
 import { useTheme } from '@/hooks/use-theme';
 
-const PICTURE_HEIGHT_RATIO = 0.44;
+const MAX_PICTURE_HEIGHT_RATIO = 0.48;
 
 export function DogProfilePage({ dogId }: { dogId: string }): ReactNode {
   const { colors } = useTheme();
   const query = useDogProfile(dogId);
   const dog = query.data;
-  const pictureHeight = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_RATIO);
+  const { width, height } = useWindowDimensions();
+  const pictureHeight = Math.min(width, Math.round(height * MAX_PICTURE_HEIGHT_RATIO));
   const collapseOffset = pictureHeight - useSafeAreaInsets().top - 2 * sizes.header;
   const [isCollapsed, setIsCollapsed] = useState(false);
 

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FlipPupButton } from '@/components/flip-pup/flip-pup-button';
 import { SentRequestsButton } from '@/components/pack/sent-requests-button';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useMyDog } from '@/hooks/use-me';
@@ -15,7 +14,7 @@ export function EmptyPack(): ReactNode {
         title="No Pack members yet"
         text={`Find playmates for ${dog.name}, and see here when they’re out to play.`}
       >
-        <Button icon="paw" label="Play Flip Pup" onPress={() => router.navigate('/flip-pup')} />
+        <FlipPupButton />
         <SentRequestsButton />
       </EmptyState>
     </ScrollContent>

@@ -1,16 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PackMember } from '@/api/types.gen';
-import { PackListHeader } from '@/components/pack/pack-list-header';
 import { PackRow } from '@/components/pack/pack-row';
+import { PackShortcuts } from '@/components/pack/pack-shortcuts';
+import { Banner } from '@/components/ui/banner';
 import { GroupCell } from '@/components/ui/group-cell';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
 import { buildPackListItems, formatMemberSubtitle, type PackListItem } from '@/data/pack-list';
 import { useIsLive } from '@/hooks/use-is-live';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useLivePins } from '@/hooks/use-pins';
 
 type PackListProps = { members: PackMember[]; onBlock: (member: PackMember) => void };
@@ -58,6 +60,17 @@ export function PackList({ members, onBlock }: PackListProps): ReactNode {
   );
 }
 
+function PackListHeader(): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.header}>
+      <PackShortcuts />
+      {!isOnline && <Banner tone="offline" message="You’re offline, so we can’t tell who’s out." />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -81,6 +81,6 @@ export function PackRow({
 }
 
 const styles = StyleSheet.create({
-  action: { width: 68 },
+  action: { width: 64 },
   blockButton: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

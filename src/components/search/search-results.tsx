@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { InviteFriendButton } from '@/components/invites/invite-friend-button';
 import { DogCardRow } from '@/components/pack/dog-card-row';
 import { SearchResultAction } from '@/components/search/search-result-action';
+import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GroupedList } from '@/components/ui/grouped-list';
+import { spacing } from '@/constants/theme';
 import { useDogSearch } from '@/hooks/use-dog-search';
 
 export function SearchResults({ name }: { name: string }): ReactNode {
@@ -19,6 +22,14 @@ export function SearchResults({ name }: { name: string }): ReactNode {
           <SearchResultAction dog={dog} />
         </DogCardRow>
       )}
+      footer={
+        <View style={styles.footer}>
+          <AppText variant="callout" color="textSecondary">
+            Not the pup you met?
+          </AppText>
+          <InviteFriendButton variant="link" />
+        </View>
+      }
       emptyState={
         <EmptyState
           title="No pups by that name"
@@ -30,3 +41,7 @@ export function SearchResults({ name }: { name: string }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', paddingTop: spacing.xl },
+});

@@ -16,6 +16,8 @@ type GroupedListProps<Item> = {
   emptyState: ReactElement;
   /** Shown above the rows. */
   description?: string;
+  /** Shown below the last page. */
+  footer?: ReactElement;
 };
 
 /** A paged query as one virtualised, bordered group, with its loading, error and empty states. */
@@ -24,6 +26,7 @@ export function GroupedList<Item extends { id: string }>({
   renderRow,
   emptyState,
   description,
+  footer,
 }: GroupedListProps<Item>): ReactNode {
   const padding = useContentPadding();
   const items = query.data;
@@ -47,6 +50,7 @@ export function GroupedList<Item extends { id: string }>({
           </AppText>
         ) : null
       }
+      ListFooterComponent={query.hasNextPage ? null : footer}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
