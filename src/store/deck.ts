@@ -15,12 +15,11 @@ import {
 } from '@/lib/deck-requests';
 import { getErrorMessage } from '@/lib/error-messages';
 import type { KeyedQueue } from '@/lib/keyed-queue';
-import { invalidatePackQueries } from '@/lib/query-invalidation';
 import type { Unsubscribe } from '@/lib/services';
 import { showToast } from '@/store/toast-store';
 
-/** The next page loads once this few cards remain. */
-const PREFETCH_THRESHOLD = 20;
+/** The next page loads once this few cards remain. Its request can queue behind many decisions. */
+const PREFETCH_THRESHOLD = 30;
 
 export type Decision = { card: DeckCard; choice: Choice; canUndo: boolean };
 
@@ -126,19 +125,14 @@ export function createDeck(queryClient: QueryClient, requestQueue: KeyedQueue): 
     const decision = { card, choice, canUndo: !acceptsRequest };
     applyDecision(decision);
     prefetchPage();
-    void enqueueMutation(dogId, () => sendDecision(decision));
+    void requestQueue.enqueueTask(dogId, () => sendDecision(decision));
   }
 
   function undoDecision(): void {
     const decision = store.getState().decisions.at(-1);
     if (!decision?.canUndo) return;
     restoreCard(decision);
-    void enqueueMutation(decision.card.id, () => sendUndo(decision));
-  }
-
-  async function enqueueMutation(dogId: string, sendRequest: () => Promise<void>): Promise<void> {
-    await requestQueue.enqueueTask(dogId, sendRequest);
-    if (requestQueue.listPendingKeys().length === 0) await invalidatePackQueries(queryClient);
+    void requestQueue.enqueueTask(decision.card.id, () => sendUndo(decision));
   }
 
   async function sendDecision(decision: Decision): Promise<void> {

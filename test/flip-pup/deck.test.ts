@@ -47,16 +47,16 @@ function skipCards(deck: Deck, count: number) {
 }
 
 describe('paging', () => {
-  test('the next page loads when 20 cards remain', async () => {
-    const { deck } = await startDeck({}, buildDogs(40));
+  test('the next page loads when 30 cards remain', async () => {
+    const { deck } = await startDeck({}, buildDogs(70));
 
-    skipCards(deck, 9);
+    skipCards(deck, 29);
     await advanceTime();
-    expect(getCardIds(deck)).toHaveLength(21);
+    expect(getCardIds(deck)).toHaveLength(31);
 
     skipCards(deck, 1);
     await advanceTime();
-    expect(getCardIds(deck)).toHaveLength(30);
+    expect(getCardIds(deck)).toHaveLength(40);
   });
 
   test('a dog on two pages gets one card', async () => {
@@ -69,16 +69,16 @@ describe('paging', () => {
   });
 
   test('the next decision retries a failed page', async () => {
-    const { api, deck } = await startDeck({}, buildDogs(40));
+    const { api, deck } = await startDeck({}, buildDogs(70));
     api.setResponse('GET /deck', NETWORK_FAILURE);
-    skipCards(deck, 28);
+    skipCards(deck, 58);
     await advanceTime(RETRY_PERIOD_MS);
 
     api.setResponse('GET /deck', buildPage([scout]));
     skipCards(deck, 1);
     await advanceTime();
 
-    expect(getCardIds(deck)).toEqual(['dog-29', 'scout']);
+    expect(getCardIds(deck)).toEqual(['dog-59', 'scout']);
   });
 
   test('a reload omits a dog whose decision is in flight', async () => {
