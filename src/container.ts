@@ -6,6 +6,7 @@ import { createFeedbackDrafts, type FeedbackDrafts } from '@/store/feedback-draf
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
 import { createNotificationOffer, type NotificationOfferStore } from '@/store/notification-offer';
 import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
+import { createPostOutbox, type PostOutbox } from '@/store/post-outbox';
 import { createWagController, type WagController } from '@/store/wag/controller';
 import { watchWagAlerts } from '@/store/wag-alerts';
 
@@ -18,6 +19,7 @@ export type Container = Core & {
   feedbackOutbox: FeedbackOutbox;
   pendingInvite: PendingInviteStore;
   notificationOffer: NotificationOfferStore;
+  postOutbox: PostOutbox;
 };
 
 export function createContainer(services: Services): Container {
@@ -29,6 +31,7 @@ export function createContainer(services: Services): Container {
     deckRequestQueue: createKeyedQueue(),
     feedbackDrafts: createFeedbackDrafts(core),
     feedbackOutbox: createFeedbackOutbox(core),
+    postOutbox: createPostOutbox(core),
     pendingInvite: createPendingInviteStore(),
     notificationOffer: createNotificationOffer(core),
   };

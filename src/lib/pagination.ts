@@ -42,3 +42,13 @@ export function updatePages<Item>(
       pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })),
     };
 }
+
+/** An updater for `setQueryData` that puts `item` first, and removes any earlier copy of it. */
+export function prependItem<Item extends { id: string }>(
+  item: Item,
+): (data: Pages<Item> | undefined) => Pages<Item> | undefined {
+  return updatePages((items, pageIndex) => {
+    const otherItems = items.filter(({ id }) => id !== item.id);
+    return pageIndex === 0 ? [item, ...otherItems] : otherItems;
+  });
+}

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
 import { createFeedback } from '@/api/sdk.gen';
-import type { FeedbackInput, FeedbackView } from '@/api/types.gen';
+import type { FeedbackInput } from '@/api/types.gen';
 import { APP_VERSION } from '@/lib/app-version';
 import { ERROR_MESSAGES } from '@/lib/error-messages';
-import { updatePages } from '@/lib/pagination';
+import { prependItem } from '@/lib/pagination';
 import { invalidateKeys } from '@/lib/query-invalidation';
 import { queryKeys } from '@/lib/query-keys';
 import type { Core } from '@/store/core';
@@ -27,13 +27,7 @@ export function createFeedbackOutbox(core: Core): FeedbackOutbox {
         platform: Platform.OS,
       },
     });
-    core.queryClient.setQueryData(
-      queryKeys.feedback,
-      updatePages<FeedbackView>((notes, pageIndex) => {
-        const otherNotes = notes.filter(({ id }) => id !== note.id);
-        return pageIndex === 0 ? [note, ...otherNotes] : otherNotes;
-      }),
-    );
+    core.queryClient.setQueryData(queryKeys.feedback, prependItem(note));
     void invalidateKeys(core.queryClient, [queryKeys.feedback]);
   });
 }

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useImageSource } from '@/hooks/use-image-source';
 import { useTheme } from '@/hooks/use-theme';
 
-type PhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'> & {
+type PhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'onError'> & {
   /** A photo URL from the API, or a local file's URI. */
   url: string;
   size?: 'small';
+  /** Defaults to `url`. While it is unchanged, the old photo stays until a new `url` has loaded. */
+  recyclingKey?: string;
   /** Read by screen readers. Without it the photo is decorative. */
   label?: string;
 };
