@@ -4,6 +4,8 @@ import { type Core, createCore } from '@/store/core';
 import { createDeckPreferences, type DeckPreferences } from '@/store/deck-preferences';
 import { createFeedbackDrafts, type FeedbackDrafts } from '@/store/feedback-drafts';
 import { createFeedbackOutbox, type FeedbackOutbox } from '@/store/feedback-outbox';
+import { createMessageDrafts, type MessageDrafts } from '@/store/message-drafts';
+import { createMessageOutbox, type MessageOutbox } from '@/store/message-outbox';
 import { createNotificationOffer, type NotificationOfferStore } from '@/store/notification-offer';
 import { createPendingInviteStore, type PendingInviteStore } from '@/store/pending-invite';
 import { createPostOutbox, type PostOutbox } from '@/store/post-outbox';
@@ -17,6 +19,8 @@ export type Container = Core & {
   deckRequestQueue: KeyedQueue;
   feedbackDrafts: FeedbackDrafts;
   feedbackOutbox: FeedbackOutbox;
+  messageDrafts: MessageDrafts;
+  messageOutbox: MessageOutbox;
   pendingInvite: PendingInviteStore;
   notificationOffer: NotificationOfferStore;
   postOutbox: PostOutbox;
@@ -32,6 +36,8 @@ export function createContainer(services: Services): Container {
     feedbackDrafts: createFeedbackDrafts(core),
     feedbackOutbox: createFeedbackOutbox(core),
     postOutbox: createPostOutbox(core),
+    messageDrafts: createMessageDrafts(core),
+    messageOutbox: createMessageOutbox(core),
     pendingInvite: createPendingInviteStore(),
     notificationOffer: createNotificationOffer(core),
   };

@@ -18,6 +18,11 @@ export function formatCalendarDate(date: Date): string {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
+/** The number of whole minutes from `start` to `end`. */
+export function countMinutes(start: Date, end: Date): number {
+  return Math.floor((end.getTime() - start.getTime()) / MINUTE_MS);
+}
+
 /** The number of local midnights between `start` and `end`. */
 export function countCalendarDays(start: Date, end: Date): number {
   const startDay = Date.UTC(start.getFullYear(), start.getMonth(), start.getDate());
@@ -38,7 +43,7 @@ export function formatMonth(date: Date): string {
 /** Formats an ISO timestamp relative to `now`. Hermes has no `Intl.RelativeTimeFormat`. */
 export function formatRelativeTime(timestamp: string, now: Date): string {
   const date = new Date(timestamp);
-  const minutes = Math.floor((now.getTime() - date.getTime()) / MINUTE_MS);
+  const minutes = countMinutes(date, now);
   if (minutes < 1) return 'Just now';
   if (minutes < 60) return `${minutes} min ago`;
 

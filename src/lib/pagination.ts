@@ -14,7 +14,7 @@ type Cursor = string | null;
 /** The cached form of a paged list. */
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
 
-function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
+export function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -38,7 +38,8 @@ export function PhotoViewer({ url, label = 'Photo', onClose }: PhotoViewerProps)
 
 function ZoomablePhoto({ url, label, onClose }: PhotoViewerProps & { url: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  const { gesture, style, isZoomed, toggleZoom } = useZoom(onClose);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const { gesture, style, isZoomed, toggleZoom } = useZoom(aspectRatio, onClose);
 
   return (
     <>
@@ -46,7 +47,13 @@ function ZoomablePhoto({ url, label, onClose }: PhotoViewerProps & { url: string
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, style]}>
-            <Photo url={url} label={label} contentFit="contain" style={styles.photo} />
+            <Photo
+              url={url}
+              label={label}
+              contentFit="contain"
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+              style={styles.photo}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -21,9 +21,11 @@ interface Zoom {
   toggleZoom(): void;
 }
 
-/** Pinch, double tap and pan for a full-screen view. A vertical drag at scale 1 dismisses it. */
-export function useZoom(onDismiss: () => void): Zoom {
+/** Pinch, double tap and pan for a full-screen photo. A vertical drag at scale 1 dismisses it. */
+export function useZoom(aspectRatio: number, onDismiss: () => void): Zoom {
   const { width, height } = useWindowDimensions();
+  const photoWidth = Math.min(width, height * aspectRatio);
+  const photoHeight = photoWidth / aspectRatio;
   const [isZoomed, setIsZoomed] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -31,8 +33,8 @@ export function useZoom(onDismiss: () => void): Zoom {
 
   function animateToScale(targetScale: number): void {
     'worklet';
-    const maxOffsetX = (width * (targetScale - 1)) / 2;
-    const maxOffsetY = (height * (targetScale - 1)) / 2;
+    const maxOffsetX = Math.max(0, photoWidth * targetScale - width) / 2;
+    const maxOffsetY = Math.max(0, photoHeight * targetScale - height) / 2;
     scale.set(withTiming(targetScale));
     offsetX.set(withTiming(clamp(offsetX.get(), -maxOffsetX, maxOffsetX)));
     offsetY.set(withTiming(clamp(offsetY.get(), -maxOffsetY, maxOffsetY)));

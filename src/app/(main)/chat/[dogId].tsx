@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackPage } from '@/components/ui/stack-page';
+import { ChatPage } from '@/components/chat/chat-page';
 
 export default function ChatScreen(): ReactNode {
-  return <StackPage title="Chat">{null}</StackPage>;
+  const { dogId } = useLocalSearchParams<{ dogId: string }>();
+  return <ChatPage key={dogId} dogId={dogId} />;
 }

@@ -1,0 +1,80 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { ConversationView, MessageView } from '@/api/types.gen';
+import { flattenPages, type Pages, updatePages } from '@/lib/pagination';
+import { invalidateKeys } from '@/lib/query-invalidation';
+import { queryKeys } from '@/lib/query-keys';
+
+const NO_MESSAGES: Pages<MessageView> = {
+  pages: [{ items: [], next_cursor: null }],
+  pageParams: [null],
+};
+
+export function getConversationKey(dogId: string): QueryKey {
+  return [...queryKeys.conversations, dogId];
+}
+
+export function getMessagesKey(conversationId: string | null): QueryKey {
+  return [...queryKeys.messages, conversationId];
+}
+
+export function findCachedConversation(
+  queryClient: QueryClient,
+  dogId: string,
+): ConversationView | undefined {
+  const list = queryClient.getQueryData<Pages<ConversationView>>(queryKeys.conversations);
+  return (
+    queryClient.getQueryData<ConversationView>(getConversationKey(dogId)) ??
+    (list && flattenPages(list).find(({ dog }) => dog.id === dogId))
+  );
+}
+
+export function cacheConversation(queryClient: QueryClient, conversation: ConversationView): void {
+  if (conversation.last_message === null) {
+    queryClient.setQueryData(getMessagesKey(conversation.id), (data) => data ?? NO_MESSAGES);
+  }
+  queryClient.setQueryData(getConversationKey(conversation.dog.id), conversation);
+}
+
+/** Adds `message` to its thread and to the conversation list. A repeated call changes nothing. */
+export function cacheMessage(queryClient: QueryClient, message: MessageView): void {
+  const queryKey = getMessagesKey(message.conversation_id);
+  const prependMessage = updatePages<MessageView>((messages, pageIndex) =>
+    pageIndex === 0 ? [message, ...messages] : messages,
+  );
+
+  function addToThread(): void {
+    queryClient.setQueryData<Pages<MessageView>>(queryKey, (data) =>
+      data && flattenPages(data).some(({ id }) => id === message.id) ? data : prependMessage(data),
+    );
+  }
+
+  addToThread();
+  // A fetch in flight replaces the pages with older data, so the message is added again after it.
+  if (queryClient.isFetching({ queryKey }) > 0) {
+    void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false }).then(addToThread);
+  }
+  queryClient.setQueryData(
+    queryKeys.conversations,
+    updatePages<ConversationView>((conversations) =>
+      conversations.map((conversation) =>
+        conversation.id === message.conversation_id
+          ? { ...conversation, last_message: message }
+          : conversation,
+      ),
+    ),
+  );
+}
+
+/** Every cached page is saved to disk and refetched when the thread opens. */
+export function dropOlderPages(queryClient: QueryClient, conversationId: string | null): void {
+  queryClient.setQueryData<Pages<MessageView>>(
+    getMessagesKey(conversationId),
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+  );
+}
+
+/** Refetches the conversations and the unread counts. */
+export function invalidateChatQueries(queryClient: QueryClient): Promise<void> {
+  return invalidateKeys(queryClient, [queryKeys.conversations, queryKeys.badges]);
+}
