@@ -6,7 +6,6 @@ import type { AppSocket } from '@/lib/socket';
 const WAG_DEPENDENT_KEYS: QueryKey[] = [
   // The owner may have changed their visibility on another phone.
   queryKeys.me,
-  queryKeys.wag,
   queryKeys.mapPins,
   queryKeys.pack,
   queryKeys.dog,

@@ -12,7 +12,6 @@ export const queryKeys = {
   pack: ['pack'],
   packRequests: ['pack-requests'],
   blocks: ['blocks'],
-  wag: ['wag'],
   mapPins: ['map-pins'],
   napFix: ['nap-fix'],
   notificationPermission: ['notification-permission'],

@@ -3,7 +3,7 @@ import { queryKeys } from '@/lib/query-keys';
 import type { Core } from '@/store/core';
 
 import { readStoredData } from '../support/environment';
-import { buildMe, buildPage, buildPin, buildPost, buildWagStatus } from '../support/factories';
+import { buildMe, buildPage, buildPin, buildPost } from '../support/factories';
 import { startCore } from '../support/start-core';
 
 const FEED = { pages: [buildPage([buildPost()])], pageParams: [null] };
@@ -44,7 +44,6 @@ test('no coordinate is saved', async () => {
   const { subject: queryClient } = await startCore(getQueryClient);
   const position = { lat: 48.87, lng: -71.23 };
   queryClient.setQueryData(queryKeys.me, buildMe({ home_area: position }));
-  queryClient.setQueryData(queryKeys.wag, buildWagStatus(position));
   queryClient.setQueryData(queryKeys.mapPins, buildPage([buildPin(position)]));
   const storedData = await readStoredData();
   expect(storedData).toContain('Biscuit');
