@@ -1,17 +1,28 @@
 """Turns an upload into upright sRGB JPEGs without metadata."""
 
+import struct
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from wagalong.errors import ErrorCode, InvalidFieldError, UnsupportedMediaTypeError
 from wagalong.media.schemas import PhotoSize
 
 MAX_PIXEL_COUNT = 50_000_000
-MAX_DIMENSIONS = {PhotoSize.FULL: (1600, 1600), PhotoSize.SMALL: (320, 320)}
+MAX_SIDE_PX = {PhotoSize.FULL: 1600, PhotoSize.SMALL: 320}
 JPEG_QUALITY = 85
+
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -42,8 +53,10 @@ def decode_image(content: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError
-    image.draft(None, MAX_DIMENSIONS[PhotoSize.FULL])
-    image = ImageOps.exif_transpose(image)
+    # A large JPEG is decoded at a fraction of its size.
+    image.draft(None, compute_dimensions(image, PhotoSize.FULL))
+    image.load()
+    image = apply_orientation(image)
     if image.mode == "I;16":
         # Image.convert clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 257).convert("L")
@@ -51,8 +64,17 @@ def decode_image(content: bytes) -> Image.Image:
     # A new image inherits no metadata.
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(convert_to_srgb(image), mask=alpha)
-    canvas.thumbnail(MAX_DIMENSIONS[PhotoSize.FULL])
-    return canvas
+    return reduce_image(canvas, PhotoSize.FULL)
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """ImageOps.exif_transpose also rewrites the EXIF data, and raises on any malformed tag."""
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (SyntaxError, ValueError, struct.error):
+        return image
+    method = TRANSPOSE_BY_ORIENTATION.get(orientation)
+    return image if method is None else image.transpose(method)
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
@@ -69,9 +91,17 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
     return image.convert("RGB")
 
 
+def compute_dimensions(image: Image.Image, size: PhotoSize) -> tuple[int, int]:
+    """Unlike Image.thumbnail, never round the shorter side down to 0."""
+    scale = min(1, MAX_SIDE_PX[size] / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def reduce_image(image: Image.Image, size: PhotoSize) -> Image.Image:
+    return image.resize(compute_dimensions(image, size), reducing_gap=2)
+
+
 def encode_jpeg(image: Image.Image, size: PhotoSize) -> bytes:
-    variant = image.copy()
-    variant.thumbnail(MAX_DIMENSIONS[size])
     output = BytesIO()
-    variant.save(output, "JPEG", quality=JPEG_QUALITY)
+    reduce_image(image, size).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

@@ -20,11 +20,11 @@ from wagalong.posts.schemas import PostInput, PostView
 from wagalong.posts.views import build_post_page, build_post_view, select_posts
 from wagalong.statements import VIEWER_ID, AnySelect, execute_for_viewer
 
-HASHTAG_PATTERN = re.compile(r"#([a-z0-9_]+)")
+HASHTAG_PATTERN = re.compile(r"#([A-Za-z0-9_]+)")
 
 
 def parse_hashtags(caption: str) -> list[str]:
-    return list(dict.fromkeys(HASHTAG_PATTERN.findall(caption.lower())))
+    return list(dict.fromkeys(hashtag.lower() for hashtag in HASHTAG_PATTERN.findall(caption)))
 
 
 @cache
