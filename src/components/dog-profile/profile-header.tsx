@@ -11,7 +11,7 @@ import { Tag, TagList } from '@/components/ui/tag';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { formatRoughDistance } from '@/data/distance';
-import { TEMPERAMENT_LABELS } from '@/data/dog-labels';
+import { listTemperamentLabels } from '@/data/dog-labels';
 import { formatDogDetails } from '@/data/dog-subtitle';
 import { useIsLive } from '@/hooks/use-is-live';
 import { useNow } from '@/hooks/use-now';
@@ -47,7 +47,7 @@ export function ProfileHeader({ dog, pictureHeight }: ProfileHeaderProps): React
           )}
         </View>
         {dog.bio ? <AppText>{dog.bio}</AppText> : null}
-        <TagList labels={dog.temperament.map((temperament) => TEMPERAMENT_LABELS[temperament])} />
+        <TagList labels={listTemperamentLabels(dog.temperament)} />
         <ProfileActions dog={dog} />
       </DetailsPanel>
     </View>

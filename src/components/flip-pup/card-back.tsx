@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -17,6 +16,7 @@ import { formatAge, listTemperamentLabels, SIZE_LABELS } from '@/data/dog-labels
 import { formatMonth, parseCalendarDate } from '@/data/time';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
+import { openDogProfile } from '@/lib/open-dog-profile';
 import { openReport } from '@/lib/open-report';
 
 type CardBackProps = { card: DeckCard; onFlip: () => void; onBlock: () => void };
@@ -75,7 +75,7 @@ export function CardBack({ card, onFlip, onBlock }: CardBackProps): ReactNode {
           label="Full profile"
           variant="link"
           icon="paw-outline"
-          onPress={() => router.push(`/dog/${card.id}`)}
+          onPress={() => openDogProfile(card.id)}
         />
         <Button
           label="Report"
