@@ -1,5 +1,6 @@
 import { WagUpdateInputSchema } from '@/api/schemas.gen';
 import type { WagStatusView } from '@/api/types.gen';
+import { formatDuration } from '@/data/time';
 
 /** The server switches to NAP after this long without a location upload. */
 export const WAG_EXPIRY_MS = 30 * 60_000;
@@ -40,9 +41,5 @@ export function calculateDeadline({ endsAt, updatedAt }: ActiveWag): WagDeadline
 /** For example "ends in 1 h 40 min". */
 export function formatRemainingTime(endsAt: number | null, now: Date): string {
   if (endsAt === null) return 'until you switch off';
-  const totalMinutes = Math.max(1, Math.floor((endsAt - now.getTime()) / 60_000));
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`];
-  return `ends in ${parts.filter(Boolean).join(' ')}`;
+  return `ends in ${formatDuration(endsAt - now.getTime())}`;
 }

@@ -6,6 +6,14 @@ export function formatCount(count: number, unit: string): string {
   return `${count} ${unit}${count === 1 ? '' : 's'}`;
 }
 
+/** For example "1 h 40 min", and at least "1 min". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.max(1, Math.floor(durationMs / MINUTE_MS));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
 /** Parses `YYYY-MM-DD` as local midnight. `new Date(date)` would use UTC and shift the day. */
 export function parseCalendarDate(date: string): Date {
   const [year, month, day] = date.split('-').map(Number);

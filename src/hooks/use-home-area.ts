@@ -6,8 +6,8 @@ import type { Coordinates } from '@/data/position';
 import { useContainer } from '@/hooks/use-container';
 import type { CachedMe } from '@/hooks/use-me';
 import { queryKeys } from '@/lib/query-keys';
-import type { Services } from '@/lib/services';
-import { showSettingsToast, showToast } from '@/store/toast-store';
+import { getFixIfPermitted, requestFix } from '@/store/current-fix';
+import { showToast } from '@/store/toast-store';
 
 /** Saves `homeArea`, or removes it when null. Every distance and nearby list depends on it. */
 export async function saveHomeArea(
@@ -29,25 +29,15 @@ export function useSaveHomeArea(): UseMutationResult<void, Error, Coordinates | 
   });
 }
 
-async function locateHomeArea({ location, system }: Services): Promise<Coordinates | null> {
-  const { foreground } = await location.requestForegroundPermission();
-  if (foreground !== 'granted') {
-    showSettingsToast(system, 'Allow location access to use where you are now.');
-    return null;
-  }
-  if (!(await location.isEnabled())) {
-    showToast({ message: 'Location is switched off on your phone. Switch it on and try again.' });
-    return null;
-  }
-  const fix = await location.getCurrentFix();
-  if (fix === null) showToast({ message: 'We couldn’t find where you are. Please try again.' });
-  return fix && roundToHomeArea(fix);
-}
-
 /** Asks for permission. Resolves to the current area, or to null after a toast that says why. */
 export function useLocateHomeArea(): UseMutationResult<Coordinates | null, Error, void> {
   const { services } = useContainer();
-  return useMutation({ mutationFn: () => locateHomeArea(services) });
+  return useMutation({
+    mutationFn: async () => {
+      const fix = await requestFix(services);
+      return fix && roundToHomeArea(fix);
+    },
+  });
 }
 
 /** Never prompts. Resolves to the given area, else to the current one if permitted, else to null. */
@@ -56,13 +46,11 @@ export function useFindMapCenter(): UseMutationResult<
   Error,
   Coordinates | null
 > {
-  const { location } = useContainer().services;
+  const { services } = useContainer();
   return useMutation({
     mutationFn: async (homeArea) => {
       if (homeArea) return homeArea;
-      const { foreground } = await location.getPermission();
-      const canLocate = foreground === 'granted' && (await location.isEnabled());
-      const fix = canLocate ? await location.getCurrentFix() : null;
+      const fix = await getFixIfPermitted(services);
       return fix && roundToHomeArea(fix);
     },
   });

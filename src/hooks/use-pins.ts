@@ -6,19 +6,24 @@ import { listPins } from '@/api/sdk.gen';
 import type { Pin } from '@/api/types.gen';
 import { deduplicatePins } from '@/data/pins';
 import { useIsLive } from '@/hooks/use-is-live';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { createPagedQuery } from '@/lib/pagination';
 import { queryKeys } from '@/lib/query-keys';
 
 const SUMMARY_REFETCH_INTERVAL_MS = 30_000;
 
+type PinsStatus = 'live' | 'loading' | 'offline' | 'error';
+
 export interface PinsResult {
-  /** Empty unless the pins are known to be current. */
+  /** Empty unless `status` is `live`. */
   pins: Pin[];
+  status: PinsStatus;
   query: UseInfiniteQueryResult<Pin[]>;
 }
 
 /** Polls while the screen is focused: no event reports a move, or a dog outside the Pack. */
 export function usePins(refetchIntervalMs: number): PinsResult {
+  const isOnline = useIsOnline();
   const isLive = useIsLive();
   const isFocused = useIsFocused();
   const query = useInfiniteQuery({
@@ -30,8 +35,10 @@ export function usePins(refetchIntervalMs: number): PinsResult {
     if (isFocused) void refetch({ cancelRefetch: false });
   }, [isFocused, refetch]);
 
-  const pins = isLive && query.isSuccess ? deduplicatePins(query.data) : [];
-  return { pins, query };
+  if (!isOnline) return { pins: [], status: 'offline', query };
+  if (query.isError) return { pins: [], status: 'error', query };
+  if (!isLive || query.isPending) return { pins: [], status: 'loading', query };
+  return { pins: deduplicatePins(query.data), status: 'live', query };
 }
 
 /** The dogs on the Map: Pack members first, then the nearest. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AlertSettings } from '@/components/settings/alert-settings';
 import { PrivacySettings } from '@/components/settings/privacy-settings';
@@ -7,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StackPage } from '@/components/ui/stack-page';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useMyDog } from '@/hooks/use-me';
 
@@ -26,10 +28,14 @@ export default function SettingsScreen(): ReactNode {
           icon="battery-half"
           message="Wagging in the background can drain your battery. Switch to NAP when play is over."
         />
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
           Your location is only used to show {dog.name} to the people you choose.
         </AppText>
       </ScrollContent>
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.xl },
+});

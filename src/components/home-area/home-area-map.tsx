@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { radii } from '@/constants/theme';
 import { getHomeAreaCorners } from '@/data/home-area';
+import { getInitialRegion } from '@/data/map-region';
 import type { Coordinates } from '@/data/position';
 import { useContainer } from '@/hooks/use-container';
 import { useTheme } from '@/hooks/use-theme';
 import type { MapMarker } from '@/lib/services';
 
-const WORLD_CENTER: Coordinates = { lat: 30, lng: 0 };
-const WORLD_LATITUDE_SPAN = 100;
-const TOWN_LATITUDE_SPAN = 0.04;
 const MARKER_SIZE = { width: 36, height: 36 };
 
 type HomeAreaMapProps = {
@@ -43,8 +41,7 @@ export function HomeAreaMap({ area, initialCenter, onPress }: HomeAreaMapProps):
 
   return (
     <MapView
-      initialCenter={initialCenter ?? WORLD_CENTER}
-      initialLatitudeSpan={initialCenter ? TOWN_LATITUDE_SPAN : WORLD_LATITUDE_SPAN}
+      {...getInitialRegion(initialCenter)}
       markers={marker ? [marker] : []}
       highlightedArea={area ? getHomeAreaCorners(area) : undefined}
       onPress={onPress}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
@@ -11,14 +11,23 @@ import {
   useHasNotificationPermission,
   useRequestNotificationPermission,
 } from '@/hooks/use-notification-permission';
+import { usePack } from '@/hooks/use-pack';
+import { useWagPhase } from '@/hooks/use-wag';
 
 /** Explains notifications before the system prompt, which iOS shows only once. */
-export function NotificationOffer({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  const { notificationOffer } = useContainer();
-  const { isAnswered } = useStore(notificationOffer);
+export function NotificationOffer(): ReactNode {
+  const { isAnswered } = useStore(useContainer().notificationOffer);
   const hasPermission = useHasNotificationPermission();
+  return hasPermission === false && !isAnswered ? <OfferCard /> : null;
+}
+
+/** Waits until there is something to be notified of: a Pack member, or the end of a WAG. */
+function OfferCard(): ReactNode {
+  const { notificationOffer } = useContainer();
   const requestPermission = useRequestNotificationPermission();
-  if (isAnswered || hasPermission !== false) return null;
+  const { data: members = [] } = usePack();
+  const isWagging = useWagPhase() === 'wag';
+  if (members.length === 0 && !isWagging) return null;
 
   function closeOffer(): void {
     notificationOffer.setState({ isAnswered: true });
@@ -30,11 +39,11 @@ export function NotificationOffer({ style }: { style?: StyleProp<ViewStyle> }): 
   }
 
   return (
-    <Card variant="outlined" padded={false} style={style}>
+    <Card variant="outlined" padded={false}>
       <SettingsRow
         icon="notifications"
         label="Know when your Pack is out"
-        subtitle="Get a notification when a friend starts Wagging or sends a message."
+        subtitle="We’ll tell you when a friend Wags or writes, and when your own WAG ends."
       >
         <View style={styles.actions}>
           <Button compact label="Notify me" onPress={acceptOffer} style={styles.action} />

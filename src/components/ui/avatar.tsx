@@ -19,8 +19,8 @@ type AvatarProps = {
   size?: number;
   isWagging?: boolean;
   ring?: ColorToken;
-  /** Called once the photo has loaded; never for a dog without one. */
-  onLoad?: () => void;
+  /** Called once the photo has loaded or failed; never for a dog without one. */
+  onLoadEnd?: () => void;
 };
 
 /** Decorative: the dog's name and state belong in the text or label beside it. */
@@ -29,7 +29,7 @@ export function Avatar({
   size = 48,
   isWagging = false,
   ring,
-  onLoad,
+  onLoadEnd,
 }: AvatarProps): ReactNode {
   const { colors } = useTheme();
   const { background, coat } = getDogColors(dog.id);
@@ -48,7 +48,12 @@ export function Avatar({
         ]}
       >
         {dog.photo_url ? (
-          <Photo url={dog.photo_url} size="small" onLoad={onLoad} style={StyleSheet.absoluteFill} />
+          <Photo
+            url={dog.photo_url}
+            size="small"
+            onLoadEnd={onLoadEnd}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <DogFace size={pictureSize * FACE_SCALE} coat={coat} />
         )}

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { useImageSource } from '@/hooks/use-image-source';
 import { useTheme } from '@/hooks/use-theme';
 
-type PhotoProps = Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'onError'> & {
+type PhotoProps = Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'onLoadEnd' | 'onError'
+> & {
   /** A photo URL from the API, or a local file's URI. */
   url: string;
   size?: 'small';
