@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProfileHeader, ProfileSkeleton } from '@/components/dog-profile/profile-header';
 import { ProfileMenu } from '@/components/dog-profile/profile-menu';
 import { ProfileTopBar } from '@/components/dog-profile/profile-top-bar';
+import { DogPostsList } from '@/components/posts/dog-posts-list';
 import { navigateBack } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { CenteredPage } from '@/components/ui/centered-page';
@@ -28,11 +29,11 @@ export function DogProfilePage({ dogId }: { dogId: string }): ReactNode {
   function renderContent(): ReactNode {
     if (dog) {
       return (
-        <ScrollView
+        <DogPostsList
+          dogId={dogId}
+          header={<ProfileHeader dog={dog} pictureHeight={pictureHeight} />}
           onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
-        >
-          <ProfileHeader dog={dog} pictureHeight={pictureHeight} />
-        </ScrollView>
+        />
       );
     }
     if (dog === null) {

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { spacing } from '@/constants/theme';
 import { usePackActions } from '@/hooks/use-pack-actions';
+import { openChat } from '@/lib/open-chat';
 
 export function ProfileActions({ dog }: { dog: DogProfile }): ReactNode {
   const { sendRequest, acceptRequest, declineRequest } = usePackActions();
@@ -43,6 +44,13 @@ export function ProfileActions({ dog }: { dog: DogProfile }): ReactNode {
             style={styles.button}
           />
         )}
+        <Button
+          variant={hasRelationLabel ? 'primary' : 'secondary'}
+          icon={hasRelationLabel ? 'chatbubble' : 'chatbubble-outline'}
+          label="Message"
+          onPress={() => openChat(dog.id)}
+          style={styles.button}
+        />
         {hasRelationLabel && <RelationLabel relation={relation} />}
       </View>
     </>

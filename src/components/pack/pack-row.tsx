@@ -6,10 +6,12 @@ import type { PackMember } from '@/api/types.gen';
 import { AppText } from '@/components/ui/app-text';
 import { DogRow } from '@/components/ui/dog-row';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/lib/haptics';
+import { openChat } from '@/lib/open-chat';
 import { openDogProfile } from '@/lib/open-dog-profile';
 
 type PackRowProps = {
@@ -75,6 +77,14 @@ export function PackRow({
         onPress={() => !isSwiped && openDogProfile(member.id)}
         accessibilityActions={[{ name: 'block', label: 'Block' }]}
         onAccessibilityAction={onBlock}
+        trailing={
+          <IconButton
+            variant="tinted"
+            icon="chatbubble-outline"
+            label={`Message ${member.name}`}
+            onPress={() => openChat(member.id)}
+          />
+        }
       />
     </Swipeable>
   );
