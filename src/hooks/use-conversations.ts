@@ -23,7 +23,7 @@ export function useConversation(dogId: string): UseQueryResult<ConversationView 
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getConversationKey(dogId),
-    queryFn: async () => (await findConversation({ path: { dog_id: dogId } })).data,
+    queryFn: async () => (await findConversation({ path: { dog_id: dogId } })).data.conversation,
     initialData: () => findCachedConversation(queryClient, dogId),
     staleTime: 0,
   });

@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { ConversationView, MessageView } from '@/api/types.gen';
-import { flattenPages, type Pages, updatePages } from '@/lib/pagination';
+import { flattenPages, type Pages, prependItem, updatePages } from '@/lib/pagination';
 import { invalidateKeys } from '@/lib/query-invalidation';
 import { queryKeys } from '@/lib/query-keys';
 
@@ -36,17 +36,24 @@ export function cacheConversation(queryClient: QueryClient, conversation: Conver
   queryClient.setQueryData(getConversationKey(conversation.dog.id), conversation);
 }
 
+function updateLastMessage(conversation: ConversationView, message: MessageView): ConversationView {
+  // The ack of a resend can arrive after the replies to that message.
+  const isNewest =
+    conversation.last_message === null ||
+    new Date(message.sent_at) >= new Date(conversation.last_message.sent_at);
+  return conversation.id === message.conversation_id && isNewest
+    ? { ...conversation, last_message: message }
+    : conversation;
+}
+
 /** Adds `message` to its thread and to the conversation list. A repeated call changes nothing. */
 export function cacheMessage(queryClient: QueryClient, message: MessageView): void {
   const queryKey = getMessagesKey(message.conversation_id);
-  const prependMessage = updatePages<MessageView>((messages, pageIndex) =>
-    pageIndex === 0 ? [message, ...messages] : messages,
-  );
 
   function addToThread(): void {
-    queryClient.setQueryData<Pages<MessageView>>(queryKey, (data) =>
-      data && flattenPages(data).some(({ id }) => id === message.id) ? data : prependMessage(data),
-    );
+    const pages = queryClient.getQueryData<Pages<MessageView>>(queryKey);
+    const isCached = pages && flattenPages(pages).some(({ id }) => id === message.id);
+    if (!isCached) queryClient.setQueryData(queryKey, prependItem(message));
   }
 
   addToThread();
@@ -57,11 +64,7 @@ export function cacheMessage(queryClient: QueryClient, message: MessageView): vo
   queryClient.setQueryData(
     queryKeys.conversations,
     updatePages<ConversationView>((conversations) =>
-      conversations.map((conversation) =>
-        conversation.id === message.conversation_id
-          ? { ...conversation, last_message: message }
-          : conversation,
-      ),
+      conversations.map((conversation) => updateLastMessage(conversation, message)),
     ),
   );
 }

@@ -43,7 +43,7 @@ function createDefaultResponses(initialMe: Me): FakeResponses {
     'GET /conversations/{id}/messages': buildPage(),
     'GET /deck': buildPage(),
     'GET /dogs': buildPage(),
-    'GET /dogs/{id}/conversation': () => null,
+    'GET /dogs/{id}/conversation': { conversation: null },
     'GET /dogs/{id}/posts': buildPage(),
     'GET /feed': buildPage(),
     'GET /feedback': buildPage(),

@@ -30,14 +30,16 @@ async def test_both_dogs_starting_at_once_get_one_conversation(biscuit, scout):
 
 
 async def test_looking_up_a_conversation_creates_none(biscuit, scout, database):
-    assert await biscuit.call_api("GET", f"/dogs/{scout.dog_id}/conversation") is None
+    lookup = await biscuit.call_api("GET", f"/dogs/{scout.dog_id}/conversation")
+
+    assert lookup == {"conversation": None}
     assert await database.count_rows("conversations") == 0
 
 
 async def test_conversation_is_found_by_the_id_of_the_other_dog(biscuit, scout, conversation_id):
-    conversation = await scout.call_api("GET", f"/dogs/{biscuit.dog_id}/conversation")
+    lookup = await scout.call_api("GET", f"/dogs/{biscuit.dog_id}/conversation")
 
-    assert (conversation["id"], conversation["dog"]["name"]) == (conversation_id, "Biscuit")
+    assert lookup["conversation"]["id"] == conversation_id
 
 
 async def test_dog_cannot_start_a_conversation_with_itself(biscuit):

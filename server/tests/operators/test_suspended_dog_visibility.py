@@ -13,7 +13,10 @@ def assert_hidden_by_suspension(run_script, owner, neighbour):
         run_script("suspend_account", dog_id=owner.dog_id)
 
         response = await neighbour.client.get(path)
-        assert response.status_code == 404 or response.json() in (None, EMPTY_PAGE)
+        assert response.status_code == 404 or response.json() in (
+            {"conversation": None},
+            EMPTY_PAGE,
+        )
 
     return assert_hidden
 

@@ -3,7 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from wagalong.chat import conversations, messages
-from wagalong.chat.schemas import ConversationInput, ConversationView, MessageView
+from wagalong.chat.schemas import (
+    ConversationInput,
+    ConversationLookup,
+    ConversationView,
+    MessageView,
+)
 from wagalong.dependencies import CurrentDog, Paging, RequestContext
 from wagalong.pagination import Page
 
@@ -28,9 +33,10 @@ async def open_conversation(
 @router.get("/dogs/{dog_id}/conversation")
 async def find_conversation(
     context: RequestContext, dog: CurrentDog, dog_id: UUID
-) -> ConversationView | None:
+) -> ConversationLookup:
     """Creates nothing, so opening a thread does not count toward the daily limit."""
-    return await conversations.find_conversation(context, dog, dog_id)
+    conversation = await conversations.find_conversation(context, dog, dog_id)
+    return ConversationLookup(conversation=conversation)
 
 
 @router.get("/conversations/{conversation_id}/messages")

@@ -63,3 +63,8 @@ class ConversationView(BaseModel):
     last_message: MessageView | None
     last_message_at: datetime | None
     unread_count: int
+
+
+# A wrapper, because the app's generated client replaces a null body with an empty object.
+class ConversationLookup(BaseModel):
+    conversation: ConversationView | None
