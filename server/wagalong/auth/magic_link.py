@@ -34,6 +34,17 @@ MAIL_LIMIT = RateLimit("sign_in_mail", "5 per hour; 10 per day", ErrorCode.TOO_M
 async def send_magic_link(context: Context, email: str) -> None:
     await context.runtime.rate_limiter.record_hit(MAIL_LIMIT, email)
     code = str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
+    try:
+        await context.runtime.mail_sender.send(build_sign_in_mail(context, email, code))
+    except MailDeliveryError as error:
+        logger.error("Sign-in mail delivery failed: %s", error)
+        # No code is stored, so a free retry grants no further guesses.
+        await context.runtime.rate_limiter.clear_hits(MAIL_LIMIT, email)
+        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
+    await store_code(context, email, code)
+
+
+async def store_code(context: Context, email: str, code: str) -> None:
     values = {
         "code_hash": hash_code(context, email, code),
         "failed_attempt_count": 0,
@@ -45,11 +56,6 @@ async def send_magic_link(context: Context, email: str) -> None:
         .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
     )
     await context.session.commit()
-    try:
-        await context.runtime.mail_sender.send(build_sign_in_mail(context, email, code))
-    except MailDeliveryError as error:
-        logger.error("Sign-in mail delivery failed: %s", error)
-        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
 
 
 def hash_code(context: Context, email: str, code: str) -> str:
