@@ -1,5 +1,6 @@
 import { createKeyedQueue, type KeyedQueue } from '@/lib/keyed-queue';
 import type { Services } from '@/lib/services';
+import { type AccountRecovery, createAccountRecovery } from '@/store/account-recovery';
 import { type Core, createCore } from '@/store/core';
 import { createDeckPreferences, type DeckPreferences } from '@/store/deck-preferences';
 import { createFeedbackDrafts, type FeedbackDrafts } from '@/store/feedback-drafts';
@@ -14,6 +15,7 @@ import { watchWagAlerts } from '@/store/wag-alerts';
 
 /** The app's long-lived objects, shared by the screens and the background location task. */
 export type Container = Core & {
+  accountRecovery: AccountRecovery;
   wag: WagController;
   deckPreferences: DeckPreferences;
   deckRequestQueue: KeyedQueue;
@@ -30,6 +32,7 @@ export function createContainer(services: Services): Container {
   const core = createCore(services);
   const container: Container = {
     ...core,
+    accountRecovery: createAccountRecovery(core),
     wag: createWagController(core),
     deckPreferences: createDeckPreferences(core),
     deckRequestQueue: createKeyedQueue(),

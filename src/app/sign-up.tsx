@@ -13,6 +13,11 @@ export default function SignUpScreen(): ReactNode {
         <InviteCodeField />
       </CredentialsForm>
       <AuthLink
+        prompt="Wagalong is for adults. By joining, you agree to our"
+        label="privacy and community rules"
+        onPress={() => router.push('/privacy')}
+      />
+      <AuthLink
         prompt="Have an account?"
         label="Sign in"
         onPress={() => router.dismissTo('/sign-in')}

@@ -1,7 +1,9 @@
-import { SignUpInputSchema } from '@/api/schemas.gen';
+import { SignInCodeInputSchema, SignUpInputSchema } from '@/api/schemas.gen';
 
-export const MIN_PASSWORD_LENGTH = SignUpInputSchema.properties.password.minLength;
+const MIN_PASSWORD_LENGTH = SignUpInputSchema.properties.password.minLength;
 const MAX_PASSWORD_LENGTH = SignUpInputSchema.properties.password.maxLength;
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
+export const SIGN_IN_CODE_LENGTH = SignInCodeInputSchema.properties.code.maxLength;
 
 /** Catches typing mistakes only. The server decides what a valid address is. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -22,4 +24,9 @@ export function validateNewPassword(password: string): string | undefined {
   if (length < MIN_PASSWORD_LENGTH) return `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
   if (length > MAX_PASSWORD_LENGTH) return `Use at most ${MAX_PASSWORD_LENGTH} characters.`;
   return undefined;
+}
+
+export function validateSignInCode(code: string): string | undefined {
+  const isComplete = code.replace(/[\s-]/g, '').length === SIGN_IN_CODE_LENGTH;
+  return isComplete ? undefined : `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email.`;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccountSettings } from '@/components/settings/account-settings';
 import { AlertSettings } from '@/components/settings/alert-settings';
 import { PrivacySettings } from '@/components/settings/privacy-settings';
 import { VisibilitySettings } from '@/components/settings/visibility-settings';
@@ -24,6 +25,7 @@ export default function SettingsScreen(): ReactNode {
         <VisibilitySettings />
         <AlertSettings />
         <PrivacySettings />
+        <AccountSettings />
         <Banner
           icon="battery-half"
           message="Wagging in the background can drain your battery. Switch to NAP when play is over."

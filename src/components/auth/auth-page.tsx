@@ -12,7 +12,7 @@ import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 /** The mascot gets the height that the title and a form of this height leave, within limits. */
-const FORM_HEIGHT = 590;
+const FORM_HEIGHT = 630;
 const MIN_MASCOT_SIZE = 104;
 const MAX_MASCOT_SIZE = 220;
 /** Room below the focused input for the next input and the submit button. */

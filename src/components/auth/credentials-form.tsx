@@ -3,17 +3,19 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { SignInInput } from '@/api/types.gen';
+import { OrDivider } from '@/components/auth/or-divider';
 import { Button } from '@/components/ui/button';
 import { FormErrorBanner } from '@/components/ui/form-error-banner';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { spacing } from '@/constants/theme';
 import {
-  MIN_PASSWORD_LENGTH,
+  NEW_PASSWORD_HINT,
   validateCurrentPassword,
   validateEmail,
   validateNewPassword,
 } from '@/data/credentials';
 import { type PasswordAuthMode, usePasswordAuth } from '@/hooks/use-auth';
+import { useSendMagicLink } from '@/hooks/use-magic-link';
 import { setFormError } from '@/lib/form-errors';
 
 type CredentialsFormProps = {
@@ -25,6 +27,8 @@ type CredentialsFormProps = {
 export function CredentialsForm({ mode, children }: CredentialsFormProps): ReactNode {
   const form = useForm<SignInInput>({ defaultValues: { email: '', password: '' } });
   const authenticate = usePasswordAuth(mode);
+  const signInMail = useSendMagicLink('sign-in');
+  const recoveryMail = useSendMagicLink('new-password');
   const isSignUp = mode === 'sign-up';
 
   const submitForm = form.handleSubmit((credentials) => {
@@ -34,6 +38,12 @@ export function CredentialsForm({ mode, children }: CredentialsFormProps): React
         setFormError(form, error, { email_taken: 'email', invalid_credentials: 'password' }),
     });
   });
+
+  async function submitEmail(sendMail: (email: string) => void): Promise<void> {
+    form.clearErrors();
+    if (await form.trigger('email', { shouldFocus: true }))
+      sendMail(form.getValues('email').trim());
+  }
 
   return (
     <>
@@ -60,23 +70,40 @@ export function CredentialsForm({ mode, children }: CredentialsFormProps): React
         validate={isSignUp ? validateNewPassword : validateCurrentPassword}
         label="Password"
         icon="lock-closed-outline"
-        hint={isSignUp ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+        hint={isSignUp ? NEW_PASSWORD_HINT : undefined}
         autoComplete={isSignUp ? 'new-password' : 'current-password'}
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
+      {!isSignUp && (
+        <Button
+          compact
+          variant="link"
+          label="Forgot password?"
+          busy={recoveryMail.isPending}
+          onPress={() => submitEmail(recoveryMail.mutate)}
+          style={styles.recoveryLink}
+        />
+      )}
       {children}
       <FormErrorBanner control={form.control} />
       <Button
         label={isSignUp ? 'Create account' : 'Sign in'}
         busy={authenticate.isPending}
         onPress={submitForm}
-        style={styles.submit}
+      />
+      <OrDivider />
+      <Button
+        variant="secondary"
+        icon="sparkles-outline"
+        label="Email me a magic link"
+        busy={signInMail.isPending}
+        onPress={() => submitEmail(signInMail.mutate)}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  submit: { marginTop: spacing.sm },
+  recoveryLink: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountRecoverySheet } from '@/components/auth/account-recovery-sheet';
 import { WagSheets } from '@/components/wag/wag-sheets';
 import { usePendingInviteRedemption } from '@/hooks/use-invites';
 import { useNewMessageEvents } from '@/hooks/use-messages';
@@ -14,6 +15,7 @@ export function MainNavigator(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <AccountRecoverySheet />
       <WagSheets />
     </>
   );
