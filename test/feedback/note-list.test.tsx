@@ -6,7 +6,7 @@ import { getNoteInput } from './helpers';
 import { HttpFailure } from '../fakes/api';
 import { setOnline } from '../support/environment';
 import { buildFeedback, buildPage } from '../support/factories';
-import { pressButton, renderApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
 
 const MARK_READ = 'POST /feedback/{id}/read';
 const REPLY = 'Thanks, it is fixed now.';
