@@ -8,14 +8,15 @@
 {%- endblock %}
 {% block content %}
 {% if dog_name %}
-<p>Join {{ dog_name }} on Wagalong and see who’s out to play.</p>
+<p>See when your dog’s friends are out, and meet them at the park.</p>
 <a class="button" href="{{ app_link }}">Open Wagalong</a>
-<p>Or type this invite code when you sign up:</p>
+<p>Or type this code at sign-up:</p>
 <p class="code">{{ code }}</p>
 {% else %}
 <p>You can still join, then find your friend’s dog by name.</p>
 <a class="button" href="{{ app_link }}">Open Wagalong</a>
 {% endif %}
-{% if app_store_url %}<a href="{{ app_store_url }}">Download on the App Store</a>{% endif %}
-{% if play_store_url %}<a href="{{ play_store_url }}">Get it on Google Play</a>{% endif %}
+{% if app_store_url or play_store_url %}<p class="note">Don’t have the app yet? Install it, then open this link again.</p>{% endif %}
+{% if app_store_url %}<a class="secondary-button" href="{{ app_store_url }}">Download on the App Store</a>{% endif %}
+{% if play_store_url %}<a class="secondary-button" href="{{ play_store_url }}">Get it on Google Play</a>{% endif %}
 {% endblock %}

@@ -27,13 +27,16 @@
       }
       * { box-sizing: border-box; }
       body { display: grid; place-items: center; min-height: 100vh; margin: 0; padding: 16px; background: var(--surface); color: var(--text); font: 16px/1.45 system-ui, sans-serif; }
-      main { width: 100%; max-width: 420px; padding: 24px; border: 1px solid var(--border); border-radius: 26px; background: var(--card); text-align: center; overflow-wrap: anywhere; }
+      main { width: 100%; max-width: 420px; padding: 24px; border: 1px solid var(--border); border-radius: 26px; background: var(--card); text-align: center; overflow-wrap: anywhere; text-wrap: balance; }
       svg { width: 160px; height: 160px; }
       h1 { margin: 4px 0 8px; font: 800 28px/1.2 ui-rounded, system-ui, sans-serif; }
       p { margin: 12px 0; color: var(--text-secondary); }
       a { display: block; padding: 14px; color: var(--text-accent); font-weight: 700; text-decoration: none; }
       .overline { margin: 8px 0 0; color: var(--text-accent); font-size: 13px; font-weight: 700; letter-spacing: 1px; text-transform: uppercase; }
       .button { margin: 20px 0; border-radius: 16px; background: #ffb443; color: #2e2418; }
+      .button:last-child { margin-bottom: 0; }
+      .secondary-button { margin-top: 8px; padding: 11px; border: 1px solid var(--border); border-radius: 999px; color: var(--text); }
+      .note { margin-top: 20px; padding-top: 16px; border-top: 1px solid var(--border); font-size: 15px; }
       .code { padding: 12px; border-radius: 16px; background: var(--surface); color: var(--text); font: 700 26px ui-monospace, monospace; letter-spacing: 3px; user-select: all; }
     </style>
   </head>
