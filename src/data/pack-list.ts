@@ -5,6 +5,8 @@ export type PackListItem =
   | { type: 'heading'; key: string; title: string }
   | { type: 'member'; key: string; member: PackMember; isFirst: boolean; isLast: boolean };
 
+const nameCollator = new Intl.Collator();
+
 function buildSection(label: string, members: PackMember[]): PackListItem[] {
   if (members.length === 0) return [];
   return [
@@ -23,7 +25,7 @@ function buildSection(label: string, members: PackMember[]): PackListItem[] {
 export function buildPackListItems(members: PackMember[], isLive: boolean): PackListItem[] {
   if (!isLive) {
     const savedMembers = members.map((member) => ({ ...member, is_wagging: false }));
-    savedMembers.sort((first, second) => first.name.localeCompare(second.name));
+    savedMembers.sort((first, second) => nameCollator.compare(first.name, second.name));
     return buildSection('Your Pack', savedMembers);
   }
   const waggingMembers = members.filter((member) => member.is_wagging);

@@ -49,6 +49,14 @@ test('Invite to Pack turns into Requested without waiting', async () => {
   expect(screen.getByText('Requested')).toBeOnTheScreen();
 });
 
+test('a dog outside the Pack can be messaged', async () => {
+  await renderProfile();
+
+  await pressButton('Message');
+
+  expect(screen).toHavePathname(`/chat/${luna.id}`);
+});
+
 test('a received request can be accepted', async () => {
   const { api } = await renderProfile({ relation: 'request_received', request_id: 'request' });
 

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { ERROR_MESSAGES } from '@/lib/error-messages';
 
 import { type FakeApi, HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import type { EnvironmentOptions } from '../support/environment';
 import { buildDog, buildPackRequest, MY_DOG_ID } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 const CODE = 'ABCD2345';
 const INVITE_ROUTE = `/invite/${CODE}`;
@@ -148,6 +149,16 @@ describe('an owner who has a dog', () => {
 
     expect(getRedeemedCodes(api)).toEqual([CODE]);
     expect(screen).toHavePathname('/pack');
+  });
+
+  test('returns to the open tabs when the link arrives while the app is running', async () => {
+    await renderWithInvite('/search');
+    act(() => router.navigate(INVITE_ROUTE));
+
+    await pressButton('Send Pack request');
+
+    expect(screen).toHavePathname('/pack');
+    expect(router.canDismiss()).toBe(false);
   });
 
   test('is told that an invite has expired', async () => {

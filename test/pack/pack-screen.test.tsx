@@ -51,6 +51,14 @@ test('tapping a member opens its profile', async () => {
   expect(screen).toHavePathname(`/dog/${bruno.id}`);
 });
 
+test('the quick-message icon opens the chat', async () => {
+  await renderApp('/pack', { responses });
+
+  await pressButton('Message Bruno');
+
+  expect(screen).toHavePathname(`/chat/${bruno.id}`);
+});
+
 test('a screen reader can block a member without swiping', async () => {
   await renderApp('/pack', { responses });
 

@@ -17,7 +17,7 @@ export default function SentRequestsScreen(): ReactNode {
     <StackPage title="Sent requests">
       <GroupedList
         query={query}
-        description="These pups join your Pack when their owners accept."
+        description="They join your Pack once their owners accept."
         renderRow={({ id, dog }) => (
           <DogCardRow dog={dog}>
             <Button

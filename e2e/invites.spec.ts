@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import { generateEmail, PASSWORD } from './support/accounts';
+import { type App, expect, test } from './support/fixtures';
+import { getPackMember } from './support/pack';
+
+/** Returns the link in the shared message. */
+async function shareInvite({ page, device }: App) {
+  await page.getByRole('button', { name: 'Invite a friend' }).click();
+  await expect.poll(device.getShares).toHaveLength(1);
+  const [message] = await device.getShares();
+  return message.slice(message.indexOf('http'));
+}
+
+/** A browser cannot open the app's scheme, so this opens the same route in the preview. */
+async function followAppLink(page: Page) {
+  const appLink = await page.getByRole('link', { name: 'Open Wagalong' }).getAttribute('href');
+  await page.goto(String(appLink).replace('wagalong://', '/'));
+}
+
+test('a shared invite leads through sign-up and an approval to both Packs', async ({
+  createOwner,
+  page: friendPage,
+}) => {
+  const biscuit = await createOwner();
+  const biscuitApp = await biscuit.openApp('/search');
+  const biscuitPage = biscuitApp.page;
+
+  await friendPage.goto(await shareInvite(biscuitApp));
+  await expect(friendPage.getByRole('heading')).toHaveText('Biscuit wants to play!');
+  await followAppLink(friendPage);
+  await expect(friendPage.getByText('Biscuit invited you')).toBeVisible();
+  await friendPage.getByRole('textbox', { name: 'Email' }).fill(generateEmail());
+  await friendPage.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await friendPage.getByRole('button', { name: 'Create account' }).click();
+  await friendPage.getByRole('textbox', { name: 'Name' }).fill('Waffles');
+  await friendPage.getByRole('button', { name: 'Save' }).click();
+  await friendPage.getByRole('tab', { name: 'Pack' }).click();
+
+  await biscuitPage.getByRole('tab', { name: 'Messages' }).click();
+  await biscuitPage.getByRole('button', { name: 'Accept Waffles' }).click();
+  await biscuitPage.getByRole('tab', { name: 'Pack' }).click();
+
+  await expect(getPackMember(biscuitPage, 'Waffles')).toBeVisible();
+  await expect(getPackMember(friendPage, 'Biscuit')).toBeVisible();
+});
