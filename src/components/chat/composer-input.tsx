@@ -4,7 +4,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { sizes, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const MAX_HEIGHT = 124;
+const LINE_HEIGHT = 20;
+const MAX_HEIGHT = sizes.touchTarget + 4 * LINE_HEIGHT;
 
 type ComposerInputProps = {
   label: string;
@@ -59,10 +60,11 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     maxHeight: MAX_HEIGHT,
-    paddingVertical: spacing.md,
+    paddingVertical: (sizes.touchTarget - LINE_HEIGHT) / 2,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     fontSize: typography.body.fontSize,
+    lineHeight: LINE_HEIGHT,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -55,7 +55,7 @@ export function Composer({ receiver, onSend }: ComposerProps): ReactNode {
           <View style={styles.attachment}>
             <Photo url={draft.photo.uri} label="Attached photo" style={styles.thumbnail} />
             <AppText variant="caption" color="textSecondary" style={styles.hint}>
-              Add a few words, or send it as it is.
+              Add a caption if you like.
             </AppText>
             <IconButton icon="close" label="Remove photo" onPress={() => replacePhoto(null)} />
           </View>

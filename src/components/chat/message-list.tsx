@@ -67,7 +67,7 @@ export function MessageList({ chat, dogName, listRef }: MessageListProps): React
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
-          setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+          setIsScrolledUp(nativeEvent.contentOffset.y > nativeEvent.layoutMeasurement.height)
         }
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
