@@ -48,3 +48,11 @@ async def test_report_keeps_the_caption_of_a_removed_post(run_script, owner, nei
     run_script("remove_post", post_id=post["id"])
 
     assert run_script("list_open_feedback").list_values("reported_text") == ["A rude caption"]
+
+
+async def test_removed_post_leaves_its_hashtag(run_script, owner, neighbour):
+    tagged_post = await owner.create_post("A rude caption #rude")
+
+    run_script("remove_post", post_id=tagged_post["id"])
+
+    assert await neighbour.list_items("/feed", hashtag="rude") == []
