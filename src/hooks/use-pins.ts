@@ -1,4 +1,8 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -30,10 +34,11 @@ export function usePins(refetchIntervalMs: number): PinsResult {
     ...createPagedQuery(queryKeys.mapPins, (cursor) => listPins({ query: { cursor } })),
     refetchInterval: isFocused && refetchIntervalMs,
   });
-  const { refetch } = query;
+  const queryClient = useQueryClient();
   useEffect(() => {
-    if (isFocused) void refetch({ cancelRefetch: false });
-  }, [isFocused, refetch]);
+    if (!isFocused) return;
+    void queryClient.invalidateQueries({ queryKey: queryKeys.mapPins }, { cancelRefetch: false });
+  }, [isFocused, queryClient]);
 
   if (!isOnline) return { pins: [], status: 'offline', query };
   if (query.isError) return { pins: [], status: 'error', query };

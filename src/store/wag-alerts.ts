@@ -17,7 +17,7 @@ function summarizeAlerts(alerts: PushNotification[]): PushNotification {
   if (alerts.length === 1) return alerts[0];
   return {
     title: `${alerts.length} pups are Wagging!`,
-    body: 'Tap to see who’s out to play.',
+    body: 'Out and ready to play.',
     route: '/map',
   };
 }

@@ -58,7 +58,7 @@ def build_notification(dog: Dog, sent_at: datetime) -> PushNotification:
     """`sent_at` makes the route unique, so the app can recognise an alert that it has shown."""
     return PushNotification(
         title=f"{dog.name} is Wagging!",
-        body="Out and ready to play. Tap to see where.",
+        body="Out and ready to play.",
         route=f"/map?dogId={dog.id}&sentAt={int(sent_at.timestamp())}",
     )
 

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlipPupBanner } from '@/components/flip-pup/flip-pup-banner';
 import { OutNowRow } from '@/components/map/out-now-row';
 import { NewPostButton } from '@/components/posts/new-post-button';
+import { NotificationOffer } from '@/components/settings/notification-offer';
 import { Button } from '@/components/ui/button';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { WagStatusCard } from '@/components/wag/wag-status-card';
@@ -25,6 +26,7 @@ export function HomeHeader({ isFeedEmpty }: HomeHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <WagStatusCard />
+      <NotificationOffer />
       <OutNowRow />
       {isCompact ? (
         <View style={styles.buttons}>

@@ -11,6 +11,7 @@ const MARKER_WIDTH = 84;
 const AVATAR_SIZE = 52;
 const SELECTED_AVATAR_SIZE = 72;
 const POINTER_HEIGHT = 8;
+const Z_INDEXES = { stranger: 1, packMember: 2, selected: 3 };
 
 type DogMarkerOptions = { isSelected: boolean; isDark: boolean; onPress: () => void };
 
@@ -22,13 +23,14 @@ export function createDogMarker(
   const avatarSize = isSelected ? SELECTED_AVATAR_SIZE : AVATAR_SIZE;
   const pointerBottom = avatarSize + POINTER_HEIGHT;
   const height = pointerBottom + MARKER_LABEL_HEIGHT;
+  const unselectedZIndex = pin.is_pack_member ? Z_INDEXES.packMember : Z_INDEXES.stranger;
   return {
     id: dog.id,
     position: pin,
     accessibilityLabel: `${dog.name}, Wagging`,
     size: { width: MARKER_WIDTH, height },
     anchor: { x: 0.5, y: pointerBottom / height },
-    zIndex: isSelected ? 2 : 1,
+    zIndex: isSelected ? Z_INDEXES.selected : unselectedZIndex,
     contentKey: [dog.name, dog.photo_url, isSelected, isDark].join(),
     renderContent: (onReady) => (
       <DogMarker dog={dog} avatarSize={avatarSize} isSelected={isSelected} onReady={onReady} />

@@ -37,7 +37,7 @@ export function NoPinsNotice({ data, Notice }: NoPinsNoticeProps): ReactNode {
   return (
     <Notice
       title="No one’s out right now"
-      text="Pups show up here while they’re Wagging. A bigger Pack means more play."
+      text="Pups show up here while they Wag. Find a few more friends!"
     >
       <Button label="Play Flip Pup" variant="secondary" onPress={() => router.push('/flip-pup')} />
     </Notice>

@@ -59,7 +59,9 @@ export function PinMapPage({
     });
   }
 
-  const dogMarkers = pins.map((pin) =>
+  // In distance order, the native map would remove and add a marker whenever two dogs pass.
+  const pinsInIdOrder = [...pins].sort((first, second) => (first.dog.id < second.dog.id ? -1 : 1));
+  const dogMarkers = pinsInIdOrder.map((pin) =>
     createDogMarker(pin, {
       isSelected: pin === selectedPin,
       isDark,

@@ -36,7 +36,7 @@ export function AlertSettings(): ReactNode {
         <SettingsRow
           icon="notifications-off"
           tone="danger"
-          label="Notifications are off on your phone"
+          label="Phone notifications are off"
           subtitle="Alerts only show inside Wagalong. Tap to turn them on."
           onPress={requestPermission.mutate}
         />
