@@ -1,4 +1,4 @@
-import { formatRoughDistance } from '@/data/distance';
+import { formatDistance, formatRoughDistance } from '@/data/distance';
 import { formatAge } from '@/data/dog-labels';
 import { formatCalendarDate, formatRelativeTime, parseCalendarDate } from '@/data/time';
 
@@ -20,6 +20,17 @@ test.each([
   [2, 'About 2 km away'],
 ])('a distance of %i is "%s"', (distanceKm, expected) => {
   expect(formatRoughDistance(distanceKm)).toBe(expected);
+});
+
+test.each([
+  [0, '10 m away'],
+  [604, '600 m away'],
+  [996, '1 km away'],
+  [1440, '1.4 km away'],
+  [9960, '10 km away'],
+  [530_400, '530 km away'],
+])('%i metres is "%s"', (distanceM, expected) => {
+  expect(formatDistance(distanceM)).toBe(expected);
 });
 
 test.each([

@@ -84,6 +84,7 @@ export function installFakeApi(responses: FakeResponses) {
     setResponse(route: Route, response: Handler | object = {}) {
       handlers.push({ route, response });
     },
+    getAllRequests: () => requests,
     getRequests: (route: Route) => requests.filter((request) => matchesRoute(route, request)),
   };
 }
