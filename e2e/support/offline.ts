@@ -9,3 +9,11 @@ export async function reloadOffline(page: Page) {
   );
   await page.reload();
 }
+
+/** Waits for the throttled write that saves `text` with the query cache. */
+export async function waitUntilCached(page: Page, text: string) {
+  await page.waitForFunction(
+    (value) => localStorage.getItem('account:queries')?.includes(value),
+    text,
+  );
+}

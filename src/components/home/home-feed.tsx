@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router, useIsFocused, useScrollToTop } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HomeHeader } from '@/components/home/home-header';
@@ -14,16 +15,29 @@ import { useContainer } from '@/hooks/use-container';
 import { useMe, useMyDog } from '@/hooks/use-me';
 import { useOutboxEntries } from '@/hooks/use-outbox';
 import { useFeed } from '@/hooks/use-posts';
-import { prependQueuedPosts } from '@/store/post-outbox';
+import { type ListedPost, prependQueuedPosts } from '@/store/post-outbox';
 
 export function HomeFeed(): ReactNode {
   const dog = useMyDog();
   const query = useFeed();
   const queuedPosts = useOutboxEntries(useContainer().postOutbox);
   const posts = prependQueuedPosts(query.data ?? [], queuedPosts, dog);
+  const listRef = useRef<FlashListRef<ListedPost>>(null);
+  useScrollToTop(listRef);
+
+  // New Post also opens from a profile, while Home may be scrolled far down.
+  const newestClientId = queuedPosts.at(-1)?.clientId;
+  const shownClientId = useRef(newestClientId);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || !newestClientId || newestClientId === shownClientId.current) return;
+    shownClientId.current = newestClientId;
+    listRef.current?.scrollToTop({ animated: false });
+  }, [isFocused, newestClientId]);
 
   return (
     <PostList
+      ref={listRef}
       isFeed
       query={query}
       posts={posts}

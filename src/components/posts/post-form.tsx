@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { HashtagSuggestion } from '@/components/posts/hashtag-suggestion';
 import { PostPhotoField } from '@/components/posts/post-photo-field';
@@ -35,6 +35,8 @@ export function PostForm(): ReactNode {
   }, [photo, services]);
 
   function publishPost(): void {
+    // With the keyboard open, the photo field and its error can be scrolled out of view.
+    Keyboard.dismiss();
     setIsSubmitted(true);
     if (photo === null || captionError || isQueued.current) return;
     isQueued.current = true;

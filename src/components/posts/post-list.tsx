@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { NextPageFooter } from '@/components/posts/next-page-footer';
@@ -24,6 +23,7 @@ type PostListProps = {
   /** Shown below the oldest post. */
   footer?: ReactNode;
   emptyState: ReactElement;
+  ref?: Ref<FlashListRef<ListedPost>>;
 };
 
 export function PostList({
@@ -33,11 +33,10 @@ export function PostList({
   header,
   footer,
   emptyState,
+  ref,
 }: PostListProps): ReactNode {
   const { colors } = useTheme();
   const padding = useContentPadding();
-  const listRef = useRef<FlashListRef<ListedPost>>(null);
-  useScrollToTop(listRef);
   const [isPulled, setIsPulled] = useState(false);
   // The modals belong to the list, because a row can be recycled or removed while one is open.
   const [menu, setMenu] = useState({ postKey: '', visible: false });
@@ -52,7 +51,7 @@ export function PostList({
   return (
     <>
       <FlashList
-        ref={listRef}
+        ref={ref}
         data={posts}
         keyExtractor={getPostKey}
         renderItem={({ item: post }) => (

@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/field';
 import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Photo } from '@/components/ui/photo';
+import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { usePickPhoto } from '@/hooks/use-pick-photo';
 import { useTheme } from '@/hooks/use-theme';
@@ -33,6 +34,7 @@ export function PostPhotoField({ photo, error, onChange }: PostPhotoFieldProps):
   const [busySource, setBusySource] = useState<PhotoSource | null>(null);
 
   async function replacePhoto(source: PhotoSource): Promise<void> {
+    if (busySource !== null) return;
     setBusySource(source);
     const pickedPhoto = await pickPhoto(source);
     setBusySource(null);
@@ -54,12 +56,12 @@ export function PostPhotoField({ photo, error, onChange }: PostPhotoFieldProps):
             />
           </>
         ) : (
-          <>
+          <Touchable onPress={() => replacePhoto('gallery')} style={styles.placeholder}>
             <Mascot pose="wag" size={minHeight * 0.65} />
             <AppText variant="heading" align="center">
               Add a photo from playtime
             </AppText>
-          </>
+          </Touchable>
         )}
       </View>
       <View style={styles.buttons}>
@@ -82,14 +84,13 @@ export function PostPhotoField({ photo, error, onChange }: PostPhotoFieldProps):
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  preview: {
+  preview: { flexGrow: 1, borderRadius: radii.xl, overflow: 'hidden' },
+  placeholder: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.md,
-    borderRadius: radii.xl,
-    overflow: 'hidden',
   },
   photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   remove: { position: 'absolute', top: spacing.md, right: spacing.md },
