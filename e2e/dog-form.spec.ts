@@ -1,21 +1,13 @@
-import { generateEmail, PASSWORD } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { pickPhoto } from './support/photo';
+import { signUpWithDog } from './support/sign-up';
 
-test('a new account creates its dog and reaches Home', async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('link', { name: 'Create an account' }).click();
-  await expect(page).toHaveURL('/sign-up');
-  await page.getByRole('textbox', { name: 'Email' }).fill(generateEmail());
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+test('acceptance check 1: a new account creates its dog and sees the empty feed', async ({
+  page,
+}) => {
+  await signUpWithDog(page, 'Zoë');
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('Zoë');
-  await page.getByRole('button', { name: 'Use my location' }).click();
-  await expect(page.getByText('Home area set')).toBeVisible();
-  await page.getByRole('button', { name: 'Save' }).click();
-
-  await expect(page.getByRole('heading', { name: 'Home', exact: true })).toBeVisible();
+  await expect(page.getByText('No posts yet – play Flip Pup to find friends.')).toBeVisible();
 });
 
 test('an edit stores every field and leads to Home', async ({ createOwner }) => {

@@ -45,10 +45,29 @@ test('a post published offline survives a restart and is stored once', async ({ 
 
   await reloadOffline(page);
   await expect(page.getByRole('article')).toContainText('Waiting to publish');
+  await page.close();
   await context.setOffline(false);
+  const onlinePage = await context.newPage();
+  await onlinePage.goto('/');
 
-  await expect(page.getByRole('article')).not.toContainText(/Waiting to publish|Publishing/);
+  await expect(onlinePage.getByRole('article')).not.toContainText(/Waiting to publish|Publishing/);
   expect(listStoredPosts(owner)).toEqual([
     { caption: 'No signal in the woods #so_pupular', hashtags: ['so_pupular'] },
   ]);
+});
+
+test('a post published from the profile is in view on a scrolled Home', async ({ createOwner }) => {
+  const owner = await createOwner();
+  for (const caption of ['Oldest', 'Older', 'Old']) {
+    await owner.api.post('/posts', { caption, image_url: await owner.api.uploadPhoto() });
+  }
+  const { page } = await owner.openApp();
+  await page.getByText('You’re all caught up').scrollIntoViewIfNeeded();
+  await page.getByRole('article').filter({ hasText: 'Oldest' }).getByRole('link').click();
+  await expect(page.getByRole('button', { name: 'Open post: Oldest' })).toBeVisible();
+
+  await publishPost(page, 'Newest');
+
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('article').getByText('Newest')).toBeInViewport();
 });
