@@ -5,7 +5,7 @@ from uuid import UUID
 
 from limits import parse_many
 from limits.aio.storage import MemoryStorage, RedisStorage
-from limits.aio.strategies import MovingWindowRateLimiter
+from limits.aio.strategies import FixedWindowRateLimiter
 
 from wagalong.errors import ErrorCode, TooManyRequestsError
 
@@ -19,7 +19,8 @@ class RateLimit:
 
 class RateLimiter:
     def __init__(self, redis_url: str | None) -> None:
-        self._strategy = MovingWindowRateLimiter(
+        # In memory, a moving window makes a thread call for every stored key after each hit.
+        self._strategy = FixedWindowRateLimiter(
             RedisStorage(redis_url, implementation="redispy") if redis_url else MemoryStorage()
         )
 
