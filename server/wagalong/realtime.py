@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
@@ -6,6 +7,8 @@ import socketio
 from pydantic import BaseModel
 
 MAX_EVENT_BYTES = 64 * 1024
+# Thousands of sockets can close at once; their cleanup must not occupy the database pool.
+MAX_CONCURRENT_DISCONNECTS = 3
 
 
 class Event(StrEnum):
@@ -34,6 +37,7 @@ class Realtime:
             cors_allowed_origins="*",
             max_http_buffer_size=MAX_EVENT_BYTES,
         )
+        self.disconnect_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DISCONNECTS)
 
     async def join_user_room(self, socket_id: str, user_id: UUID) -> None:
         await self.server.enter_room(socket_id, str(user_id))

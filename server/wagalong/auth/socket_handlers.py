@@ -35,7 +35,7 @@ async def register_socket(context: Context, socket_id: str, token: str) -> None:
 async def handle_disconnect(runtime: Runtime, socket_id: str, reason: str) -> None:
     # A row that an outage leaves behind is harmless, and is deleted with its session.
     with suppress(ApiError), translate_storage_errors():
-        async with open_context(runtime) as context:
+        async with runtime.realtime.disconnect_semaphore, open_context(runtime) as context:
             await context.session.execute(
                 delete(SocketConnection).where(SocketConnection.id == socket_id)
             )
