@@ -45,6 +45,7 @@ from wagalong.visibility import (
     build_viewer_position,
     is_in_pack_of,
     is_pin_visible_to,
+    is_wagging,
     select_pack_member_ids,
     select_wagging_ids_near_center,
 )
@@ -72,12 +73,14 @@ def select_alert_pairs() -> Select[UUID, UUID]:
     )
     # NULL for a recipient without a position, to whom the radius does not apply.
     is_in_radius = build_distance_km(viewer.position, PIN_POSITION) <= Recipient.alert_radius_km
+    # Reads the small index of the Wagging dogs instead of a row for every recipient.
+    is_live_viewer_status = and_(ViewerStatus.dog_id == ViewerDog.id, is_wagging(NOW, ViewerStatus))
     return (
         select(Dog.id, Recipient.id)
         .join_from(Dog, User)
         .join_from(Dog, WagStatus)
         .join(ViewerDog, true())
-        .join(ViewerStatus, ViewerStatus.dog_id == ViewerDog.id)
+        .outerjoin(ViewerStatus, is_live_viewer_status)
         .join(Recipient, Recipient.id == ViewerDog.owner_id)
         .where(
             is_pin_visible_to(viewer, NOW),

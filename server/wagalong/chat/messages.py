@@ -1,7 +1,10 @@
+from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
+    Select,
+    bindparam,
     select,
     update,
 )
@@ -19,7 +22,7 @@ from wagalong.pagination import Page, Paginator
 from wagalong.push import PushNotification, notify_user
 from wagalong.rate_limiter import RateLimit
 from wagalong.realtime import Event
-from wagalong.statements import execute_for_viewer
+from wagalong.statements import VIEWER_ID, execute_for_viewer
 from wagalong.visibility import is_suspended
 
 MESSAGE_LIMIT = RateLimit("message", "120 per minute", ErrorCode.TOO_MANY_MESSAGES)
@@ -27,12 +30,22 @@ MAX_NOTIFICATION_LENGTH = 200
 SORT_KEY = TypeAdapter(int)
 
 
-async def get_own_conversation(context: Context, dog: Dog, conversation_id: UUID) -> Conversation:
-    conversation = await context.session.scalar(
+@cache
+def select_own_conversation() -> Select[Conversation]:
+    return (
         select(Conversation)
-        .join(Dog, is_other_member(dog.id))
-        .where(Conversation.id == conversation_id, has_member(dog.id), ~is_suspended())
+        .join(Dog, is_other_member(VIEWER_ID))
+        .where(
+            Conversation.id == bindparam("conversation_id"), has_member(VIEWER_ID), ~is_suspended()
+        )
     )
+
+
+async def get_own_conversation(context: Context, dog: Dog, conversation_id: UUID) -> Conversation:
+    result = await execute_for_viewer(
+        context, dog, select_own_conversation(), conversation_id=conversation_id
+    )
+    conversation = result.scalar()
     if conversation is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"Conversation {conversation_id} not found")
     return conversation

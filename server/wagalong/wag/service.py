@@ -1,8 +1,17 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal, select, union_all, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    bindparam,
+    literal,
+    select,
+    union_all,
+    update,
+)
 
 from wagalong.context import Context
 from wagalong.errors import ConflictError, ErrorCode, UnauthorizedError
@@ -10,6 +19,7 @@ from wagalong.models.auth import AuthSession
 from wagalong.models.dog import Dog
 from wagalong.models.wag import WagState, WagStatus
 from wagalong.realtime import Event
+from wagalong.statements import NOW
 from wagalong.visibility import is_wagging, select_pack_member_ids
 from wagalong.wag.schemas import LocationInput, WagStartInput, WagStatusView, WagUpdateInput
 
@@ -60,19 +70,33 @@ async def start_wag(
     return status
 
 
+@cache
+def build_location_update() -> Executable:
+    """One conditional update, so a late upload cannot restore a pin."""
+    return (
+        update(WagStatus)
+        .where(
+            WagStatus.dog_id == bindparam("own_dog_id"),
+            WagStatus.auth_session_id == bindparam("own_session_id"),
+            is_wagging(NOW),
+        )
+        .values(
+            lat=bindparam("lat"),
+            lng=bindparam("lng"),
+            accuracy_m=bindparam("accuracy_m"),
+            updated_at=NOW,
+        )
+        .returning(WagStatus)
+        .execution_options(synchronize_session=False, populate_existing=True)
+    )
+
+
 async def update_location(
     context: Context, dog: Dog, auth_session_id: UUID, body: LocationInput
 ) -> WagStatus:
-    """One conditional update, so a late upload cannot restore a pin."""
-    status = await context.session.scalar(
-        update(WagStatus)
-        .where(
-            WagStatus.dog_id == dog.id,
-            WagStatus.auth_session_id == auth_session_id,
-            is_wagging(context.now),
-        )
-        .values(lat=body.lat, lng=body.lng, accuracy_m=body.accuracy_m, updated_at=context.now)
-        .returning(WagStatus)
+    parameters = {"now": context.now, "own_dog_id": dog.id, "own_session_id": auth_session_id}
+    status: WagStatus | None = await context.session.scalar(
+        build_location_update(), parameters | body.model_dump()
     )
     if status is None:
         raise ConflictError(ErrorCode.NOT_WAGGING, "This session has no active WAG")
