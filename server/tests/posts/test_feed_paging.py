@@ -27,6 +27,17 @@ async def test_pages_merge_every_source_newest_first(
     assert await list_captions(biscuit, limit=limit) == list("9876543210")
 
 
+async def test_newer_posts_of_blocked_dogs_displace_no_visible_post(
+    biscuit, scout, create_owner, publish_in_order
+):
+    blocked_owners = [await create_owner(home=move_north(TOWN_CENTER, km)) for km in (2, 4)]
+    await publish_in_order([scout, scout, *blocked_owners])
+    for owner in blocked_owners:
+        await biscuit.block_dog(owner)
+
+    assert await list_captions(biscuit, limit=1) == ["1", "0"]
+
+
 async def test_posts_with_the_same_time_are_each_listed_once(biscuit, scout):
     for index, author in enumerate([biscuit, scout, biscuit, scout, scout]):
         await author.create_post(str(index))

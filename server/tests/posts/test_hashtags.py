@@ -41,6 +41,22 @@ async def test_filter_finds_only_posts_of_the_feed(biscuit, scout, create_owner)
     assert await list_captions(biscuit, hashtag="park") == ["Near #park"]
 
 
+async def test_filter_drops_a_post_whose_author_removed_the_home_area(biscuit, scout):
+    await scout.create_post("Near #park")
+
+    await scout.call_api("DELETE", "/me/home-area")
+
+    assert await list_captions(biscuit, hashtag="park") == []
+
+
+async def test_filter_drops_the_posts_of_a_blocked_dog(biscuit, scout):
+    await scout.create_post("Near #park")
+
+    await scout.block_dog(biscuit)
+
+    assert await list_captions(biscuit, hashtag="park") == []
+
+
 async def test_filter_pages_past_untagged_posts(biscuit, scout, clock):
     for caption in ["Old #park", "One", "Two", "Three", "New #park", "Four", "Five"]:
         await scout.create_post(caption)
