@@ -85,6 +85,17 @@ describe('a new owner', () => {
     expect(getRedeemedCodes(app.api)).toEqual([CODE]);
   });
 
+  test('keeps the invite when a sign-in mail relaunches the app', async () => {
+    const responses = { 'POST /auth/magic/verify': { token: 'new-token' } };
+    const app = await renderWithInvite(INVITE_ROUTE, { ...newOwner, responses });
+
+    await app.restartApp('/sign-in-code?email=sam%40example.com&code=12345678');
+    await pressButton('Continue');
+    await createDog(app);
+
+    expect(getRedeemedCodes(app.api)).toEqual([CODE]);
+  });
+
   test('can open the link between signing up and creating the dog', async () => {
     const app = await renderWithInvite(INVITE_ROUTE, { me: { dog: null } });
 
