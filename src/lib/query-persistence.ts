@@ -29,8 +29,11 @@ const PERSISTED_KEYS: QueryKey[] = [
 ];
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-/** Android cannot read an AsyncStorage value of more than 2 MB. */
+// Android cannot read an AsyncStorage value of more than 2 MB.
 const MAX_PAGE_COUNT = 5;
+const MAX_THREAD_COUNT = 10;
+
+type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 const SUCCESS_STATE: Partial<QueryState> = {
   status: 'success',
@@ -51,9 +54,17 @@ function replaceValue(key: string, value: unknown): unknown {
   return isPageList ? value.slice(0, MAX_PAGE_COUNT) : value;
 }
 
+function omitOlderThreads(queries: SavedQuery[]): SavedQuery[] {
+  const olderThreads = queries
+    .filter(({ queryKey }) => partialMatchKey(queryKey, queryKeys.messages))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(MAX_THREAD_COUNT);
+  return queries.filter((query) => !olderThreads.includes(query));
+}
+
 /** Saves each query as stale and successful, so that its data survives a failed refetch. */
 function serializeClient(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
+  const queries = omitOlderThreads(client.clientState.queries).map((query) => ({
     ...query,
     state: { ...query.state, ...SUCCESS_STATE },
   }));

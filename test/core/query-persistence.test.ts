@@ -40,6 +40,16 @@ test('only the first pages of a long list are saved', async () => {
   expect(restoredClient.getQueryData(queryKeys.feed)).toHaveProperty('pages.length', 5);
 });
 
+test('only the ten most recently updated threads are saved', async () => {
+  const { subject: queryClient, restartCore } = await startCore(getQueryClient);
+  for (let updatedAt = 1; updatedAt <= 11; updatedAt += 1) {
+    queryClient.setQueryData([...queryKeys.messages, updatedAt], 'thread', { updatedAt });
+  }
+  const { subject: restoredClient } = await restartCore();
+  expect(restoredClient.getQueryData([...queryKeys.messages, 1])).toBeUndefined();
+  expect(restoredClient.getQueryData([...queryKeys.messages, 2])).toBe('thread');
+});
+
 test('no coordinate is saved', async () => {
   const { subject: queryClient } = await startCore(getQueryClient);
   const position = { lat: 48.87, lng: -71.23 };
