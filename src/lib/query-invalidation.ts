@@ -2,6 +2,10 @@ import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/reac
 
 import { queryKeys } from '@/lib/query-keys';
 import type { AppSocket } from '@/lib/socket';
+import { throttleCallback } from '@/lib/throttle';
+
+/** Each Add in Flip Pup causes a `pack:changed`, and its refetches would delay the next Adds. */
+const PACK_REFETCH_INTERVAL_MS = 2000;
 
 const WAG_DEPENDENT_KEYS: QueryKey[] = [
   // The owner may have changed their visibility on another phone.
@@ -48,7 +52,10 @@ export function invalidatePackQueries(queryClient: QueryClient): Promise<void> {
 /** No event refetches the Flip Pup deck, which would reorder the cards during a swipe. */
 export function invalidateOnSocketEvents(queryClient: QueryClient, socket: AppSocket): void {
   socket.subscribe('wag:changed', () => invalidateWagQueries(queryClient));
-  socket.subscribe('pack:changed', () => invalidatePackQueries(queryClient));
+  socket.subscribe(
+    'pack:changed',
+    throttleCallback(() => invalidatePackQueries(queryClient), PACK_REFETCH_INTERVAL_MS),
+  );
   // Events emitted while the socket was disconnected are lost.
   socket.subscribe('connect', () =>
     queryClient.invalidateQueries({
