@@ -29,7 +29,7 @@ export function NoteSheet(): ReactNode {
     <ConfirmSheet
       visible={sheet.isOpen}
       title="Help friends find you"
-      message="Anyone who sees your pin sees this. NAP erases it."
+      message="It shows with your pin. NAP erases it."
       confirmLabel="Save note"
       busy={updateWag.isPending}
       onConfirm={saveNote}

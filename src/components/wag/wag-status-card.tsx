@@ -14,6 +14,7 @@ import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
 import { useActiveWag, useWagPhase, useWagSheet, type WagPhase } from '@/hooks/use-wag';
 
+const NO_BREAK_SPACE = '\u00a0';
 const AUDIENCE_LABELS = { pack: 'Visible to your Pack', all: 'Visible to everyone nearby' };
 
 export function WagStatusCard(): ReactNode {
@@ -40,7 +41,7 @@ export function WagStatusCard(): ReactNode {
     wag: {
       pose: 'wag',
       title: `${dog.name} is Wagging`,
-      detail: `${AUDIENCE_LABELS[visibility]} · ${remainingTime}`,
+      detail: `${AUDIENCE_LABELS[visibility]} · ${remainingTime.replaceAll(' ', NO_BREAK_SPACE)}`,
     },
   };
   const { pose, title, detail } = summaries[phase];
@@ -49,7 +50,7 @@ export function WagStatusCard(): ReactNode {
     <Card padded={false} style={styles.card}>
       <View style={styles.summary}>
         <Mascot pose={pose} size={76} />
-        <View style={styles.fill}>
+        <View style={styles.text}>
           <AppText variant="heading" aria-live="polite">
             {title}
           </AppText>
@@ -67,13 +68,13 @@ export function WagStatusCard(): ReactNode {
             label="Change timer"
             icon="timer-outline"
             onPress={durationSheet.open}
-            style={styles.fill}
+            style={styles.action}
           />
           <Chip
             label={activeWag.note ? 'Edit note' : 'Add a note'}
             icon="create-outline"
             onPress={noteSheet.open}
-            style={styles.fill}
+            style={styles.action}
           />
         </View>
       )}
@@ -85,6 +86,7 @@ export function WagStatusCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
+  action: { flex: 1 },
 });

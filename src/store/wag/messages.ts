@@ -2,7 +2,7 @@ import type { WagDeadline } from '@/data/active-wag';
 import type { LocalNotification } from '@/lib/services';
 
 export const WAG_MESSAGES = {
-  offline: 'You’re offline. Reconnect to switch to WAG.',
+  offline: 'You’re offline. Reconnect to Wag.',
   permissionDenied: 'Allow location access to switch to WAG.',
   permissionRevoked: 'Location access was turned off, so you’re back on NAP.',
   locationOff: 'Location is switched off on your phone. Switch it on to Wag.',
