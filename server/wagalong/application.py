@@ -11,6 +11,7 @@ from wagalong.alerts import router as alerts
 from wagalong.auth import router as auth
 from wagalong.auth.socket_handlers import handle_connect, handle_disconnect
 from wagalong.blocks import router as blocks
+from wagalong.cache_control import NoStoreMiddleware
 from wagalong.chat import router as chat
 from wagalong.chat.socket_handlers import handle_message_send
 from wagalong.config import Settings
@@ -97,6 +98,7 @@ def create_app(
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
     )
     app.state.runtime = runtime
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
