@@ -1,4 +1,4 @@
-import { pickTemporaryPhoto } from '@/lib/pick-photo';
+import { encodeJpeg, pickRawPhoto } from '@/lib/pick-photo';
 import type { PhotoService } from '@/lib/services';
 
 import type { DeviceControls } from './simulated-device';
@@ -21,8 +21,9 @@ export function createBrowserPhotos(device: DeviceControls): PhotoService {
   return {
     async pickPhoto(source) {
       if (source === 'camera' && !device.requestPermission('camera')) return { status: 'denied' };
-      const photo = await pickTemporaryPhoto(source);
-      if (!photo) return { status: 'cancelled' };
+      const rawUri = await pickRawPhoto(source);
+      if (!rawUri) return { status: 'cancelled' };
+      const photo = await encodeJpeg(rawUri);
       const uri = await encodeDataUrl(await readBlob(photo.uri));
       return { status: 'picked', photo: { ...photo, uri } };
     },

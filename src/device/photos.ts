@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { pickTemporaryPhoto } from '@/lib/pick-photo';
+import { encodeJpeg, pickRawPhoto } from '@/lib/pick-photo';
 import type { LocalPhoto, PhotoService } from '@/lib/services';
 
 declare global {
@@ -28,8 +28,9 @@ export const photoService: PhotoService = {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
       return { status: 'denied' };
     }
-    const photo = await pickTemporaryPhoto(source);
-    if (!photo) return { status: 'cancelled' };
+    const rawUri = await pickRawPhoto(source);
+    if (!rawUri) return { status: 'cancelled' };
+    const photo = await encodeJpeg(rawUri).finally(() => new File(rawUri).delete());
 
     getPhotoDirectory().create({ idempotent: true });
     const storedFile = getPhotoFile(photo);

@@ -6,8 +6,8 @@ import type { LocalPhoto, PhotoSource } from './services';
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
-/** Always re-encodes: the picker returns HEIC too, and keeps EXIF with its GPS position. */
-async function encodeJpeg(uri: string): Promise<LocalPhoto> {
+/** Resolves to a resized JPEG without EXIF, in temporary storage. */
+export async function encodeJpeg(uri: string): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be 0, so the decoded image is measured.
   let image = await context.renderAsync();
@@ -19,10 +19,13 @@ async function encodeJpeg(uri: string): Promise<LocalPhoto> {
   return { uri: saved.uri, width: saved.width, height: saved.height };
 }
 
-/** Resolves to a resized JPEG in temporary storage, or to null when the owner cancels. */
-export async function pickTemporaryPhoto(source: PhotoSource): Promise<LocalPhoto | null> {
+/**
+ * Resolves to the URI of a temporary copy, or to null when the owner cancels. The copy can be HEIC
+ * and keeps the GPS position in its EXIF, so pass it to `encodeJpeg` and never upload it.
+ */
+export async function pickRawPhoto(source: PhotoSource): Promise<string | null> {
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const result = await launchPicker({ mediaTypes: ['images'] });
-  return result.canceled ? null : encodeJpeg(result.assets[0].uri);
+  return result.canceled ? null : result.assets[0].uri;
 }

@@ -22,8 +22,11 @@ const saveAsync = jest.fn(async () => {
   return { uri: file.uri, width: 800, height: 600 };
 });
 
+const rawFile = new File(Paths.cache, 'raw.heic');
+
 async function pickFromGallery(size = { width: 800, height: 600 }) {
-  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///original.heic' }] });
+  rawFile.create();
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: rawFile.uri }] });
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ resize, renderAsync: async () => ({ ...size, saveAsync }) });
@@ -51,6 +54,20 @@ test('a small photo is still re-encoded as JPEG, which removes its EXIF position
   await pickFromGallery({ width: 800, height: 600 });
 
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('the picker’s copy, which has the EXIF position, is deleted', async () => {
+  await pickFromGallery();
+
+  expect(rawFile.exists).toBe(false);
+});
+
+test('the picker’s copy is also deleted when encoding fails', async () => {
+  saveAsync.mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(pickFromGallery()).rejects.toThrow('Disk full');
+
+  expect(rawFile.exists).toBe(false);
 });
 
 test('a picked photo is stored in the document directory', async () => {
