@@ -43,6 +43,15 @@ test('a marker is redrawn for each content that becomes ready', () => {
   expect(getNativeMarker().instance.redraw).toHaveBeenCalledTimes(2);
 });
 
+test('a marker whose zIndex changes is replaced and not moved', () => {
+  render(<DeviceMap {...props} />);
+  const unselectedMarker = getNativeMarker().instance;
+
+  screen.rerender(<DeviceMap {...props} markers={[{ ...marker, zIndex: 3 }]} />);
+
+  expect(getNativeMarker().instance).not.toBe(unselectedMarker);
+});
+
 test('the anchor of a marker becomes a centre offset for Apple Maps', () => {
   render(<DeviceMap {...props} />);
 

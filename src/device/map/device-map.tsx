@@ -1,6 +1,13 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import MapView, { Circle, type LatLng, type MapPressEvent, Polygon } from 'react-native-maps';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import MapView, {
+  Circle,
+  type Details,
+  type LatLng,
+  type MapPressEvent,
+  Polygon,
+  type Region,
+} from 'react-native-maps';
 
 import { getMapColors } from '@/constants/map-colors';
 import type { Coordinates } from '@/data/position';
@@ -21,6 +28,15 @@ function addFitMargin({ lat, lng }: Coordinates): LatLng[] {
     { latitude: lat - FIT_MARGIN_DEGREES, longitude: lng },
     { latitude: lat + FIT_MARGIN_DEGREES, longitude: lng },
   ];
+}
+
+function createRegion(center: Coordinates, latitudeSpan: number): Region {
+  return {
+    ...convertToLatLng(center),
+    latitudeDelta: latitudeSpan,
+    // The map fits both spans, and a portrait screen is about half as wide as it is high.
+    longitudeDelta: latitudeSpan / 2,
+  };
 }
 
 function moveCamera(map: MapView, target: CameraTarget): void {
@@ -46,6 +62,11 @@ export function DeviceMap({
   // Until it is ready, the Android map drops camera moves and has nothing to apply padding to.
   const [isReady, setIsReady] = useState(false);
   const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
+  const [nativeMap, setNativeMap] = useState({
+    key: 0,
+    initialRegion: createRegion(initialCenter, initialLatitudeSpan),
+  });
+  const visibleRegion = useRef(nativeMap.initialRegion);
 
   useImperativeHandle(ref, () => ({
     centerOn: (center) => setCameraTarget({ center }),
@@ -56,6 +77,19 @@ export function DeviceMap({
     if (isReady && cameraTarget && mapRef.current) moveCamera(mapRef.current, cameraTarget);
   }, [isReady, cameraTarget]);
 
+  // Android reports this again on each return to the screen, and then restores the markers that the
+  // map had when it left, even those removed since. A new native map has only the current ones.
+  function handleMapReady(): void {
+    const isRestored = Platform.OS === 'android' && isReady;
+    if (isRestored) setNativeMap({ key: nativeMap.key + 1, initialRegion: visibleRegion.current });
+    setIsReady(!isRestored);
+  }
+
+  function handleRegionChange(region: Region, { isGesture }: Details): void {
+    visibleRegion.current = region;
+    if (isGesture) setCameraTarget(null);
+  }
+
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     if (action === 'marker-press') return;
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -63,21 +97,18 @@ export function DeviceMap({
 
   return (
     <MapView
+      key={nativeMap.key}
       ref={mapRef}
       provider={getMapProvider()}
       customMapStyle={createGoogleMapStyle(colors)}
-      initialRegion={{
-        ...convertToLatLng(initialCenter),
-        latitudeDelta: initialLatitudeSpan,
-        // The map fits both spans, and a portrait screen is about half as wide as it is high.
-        longitudeDelta: initialLatitudeSpan / 2,
-      }}
+      initialRegion={nativeMap.initialRegion}
       mapPadding={isReady && padding ? { ...padding, left: 0, right: 0 } : undefined}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
+      onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
       style={styles.map}
     >
@@ -98,7 +129,8 @@ export function DeviceMap({
         />
       )}
       {markers.map((marker) => (
-        <DeviceMarker key={marker.id} marker={marker} />
+        // A new `zIndex` moves the native view, and Android then draws the marker twice.
+        <DeviceMarker key={`${marker.id}:${marker.zIndex}`} marker={marker} />
       ))}
     </MapView>
   );
