@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { installModalShowEvent } from '../fakes/modal';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -22,6 +24,7 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 setUpTests();
+installModalShowEvent();
 configure({ asyncUtilTimeout: 5_000 });
 
 beforeEach(() => AsyncStorage.clear());

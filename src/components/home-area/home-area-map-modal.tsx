@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 
 import { HomeAreaMap } from '@/components/home-area/home-area-map';
+import { AppModal } from '@/components/ui/app-modal';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -44,31 +44,23 @@ export function HomeAreaMapModal({
   );
 
   return (
-    <Modal
-      aria-label="Choose your home area"
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <PageFrame header={header}>
-          <HomeAreaMap
-            area={area}
-            initialCenter={initialCenter}
-            onPress={(position) => setArea(roundToHomeArea(position))}
-          />
-          <View style={[styles.footer, padding]}>
-            <AppText aria-live="polite" variant="callout" color="textSecondary" align="center">
-              {area
-                ? 'We keep this area, not the spot you tapped.'
-                : 'Zoom in and tap your neighbourhood.'}
-            </AppText>
-            <Button label="Use this area" disabled={area === null} onPress={confirmArea} />
-          </View>
-        </PageFrame>
-      </GestureHandlerRootView>
-    </Modal>
+    <AppModal aria-label="Choose your home area" animationType="slide" onRequestClose={onClose}>
+      <PageFrame header={header}>
+        <HomeAreaMap
+          area={area}
+          initialCenter={initialCenter}
+          onPress={(position) => setArea(roundToHomeArea(position))}
+        />
+        <View style={[styles.footer, padding]}>
+          <AppText aria-live="polite" variant="callout" color="textSecondary" align="center">
+            {area
+              ? 'We keep this area, not the spot you tapped.'
+              : 'Zoom in and tap your neighbourhood.'}
+          </AppText>
+          <Button label="Use this area" disabled={area === null} onPress={confirmArea} />
+        </View>
+      </PageFrame>
+    </AppModal>
   );
 }
 

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/ui/app-modal';
 import { IconButton } from '@/components/ui/icon-button';
 import { Photo } from '@/components/ui/photo';
 import { useZoom } from '@/components/ui/use-zoom';
@@ -20,19 +21,17 @@ type PhotoViewerProps = {
 
 export function PhotoViewer({ url, label = 'Photo', onClose }: PhotoViewerProps): ReactNode {
   return (
-    <Modal
+    <AppModal
       aria-label={label}
       animationType="fade"
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       visible={url !== null}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <View style={styles.backdrop}>
         {url !== null && <ZoomablePhoto url={url} label={label} onClose={onClose} />}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 

@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform } from 'react-native';
 
+import { AppModal } from '@/components/ui/app-modal';
 import { SheetPanel, type SheetPanelProps } from '@/components/ui/sheet-panel';
-import { ModalToastHost } from '@/components/ui/toast-host';
 
 export type SheetProps = Omit<SheetPanelProps, 'onHidden'> & {
   /** Called once the sheet has gone. iOS cannot present another modal or a system sheet sooner. */
@@ -28,29 +27,20 @@ export function Sheet(props: SheetProps): ReactNode {
   }, [isPresented, reportsDismissal]);
 
   return (
-    <Modal
+    <AppModal
       aria-label={presentedProps?.title}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       visible={isPresented}
       onRequestClose={onClose}
       onDismiss={reportsDismissal ? onClosed : undefined}
     >
-      <GestureHandlerRootView style={styles.root}>
-        {isPresented && (
-          <SheetPanel
-            {...presentedProps}
-            visible={visible}
-            onHidden={() => setPresentedProps(null)}
-          />
-        )}
-        <ModalToastHost />
-      </GestureHandlerRootView>
-    </Modal>
+      {isPresented && (
+        <SheetPanel
+          {...presentedProps}
+          visible={visible}
+          onHidden={() => setPresentedProps(null)}
+        />
+      )}
+    </AppModal>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});
