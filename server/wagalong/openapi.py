@@ -25,6 +25,7 @@ class ServerEvents(BaseModel):
     message_error: MessageError = Field(alias=Event.MESSAGE_ERROR)
     notification: PushNotification = Field(alias=Event.NOTIFICATION)
     pack_changed: EmptyPayload = Field(alias=Event.PACK_CHANGED)
+    requests_changed: EmptyPayload = Field(alias=Event.REQUESTS_CHANGED)
     wag_changed: EmptyPayload = Field(alias=Event.WAG_CHANGED)
 
 

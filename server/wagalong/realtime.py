@@ -17,8 +17,9 @@ class Event(StrEnum):
     MESSAGE_ACK = "message:ack"
     MESSAGE_ERROR = "message:error"
     NOTIFICATION = "notification"
-    # These two carry no data. The app refetches, so the HTTP access rules always apply.
+    # These carry no data. The app refetches, so the HTTP access rules always apply.
     PACK_CHANGED = "pack:changed"
+    REQUESTS_CHANGED = "requests:changed"
     WAG_CHANGED = "wag:changed"
 
 

@@ -4,8 +4,8 @@ import { queryKeys } from '@/lib/query-keys';
 import type { AppSocket } from '@/lib/socket';
 import { throttleCallback } from '@/lib/throttle';
 
-/** Each Add in Flip Pup causes a `pack:changed`, and its refetches would delay the next Adds. */
-const PACK_REFETCH_INTERVAL_MS = 2000;
+/** Each Add in Flip Pup causes a `requests:changed`, whose refetches would delay the next Adds. */
+const REQUEST_REFETCH_INTERVAL_MS = 2000;
 
 const WAG_DEPENDENT_KEYS: QueryKey[] = [
   // The owner may have changed their visibility on another phone.
@@ -16,15 +16,19 @@ const WAG_DEPENDENT_KEYS: QueryKey[] = [
   queryKeys.conversations,
 ];
 
-const PACK_DEPENDENT_KEYS: QueryKey[] = [
-  queryKeys.pack,
+const REQUEST_DEPENDENT_KEYS: QueryKey[] = [
   queryKeys.packRequests,
   queryKeys.badges,
-  queryKeys.blocks,
-  queryKeys.mapPins,
   queryKeys.dog,
   queryKeys.dogSearch,
   queryKeys.deckPreview,
+];
+
+const PACK_DEPENDENT_KEYS: QueryKey[] = [
+  ...REQUEST_DEPENDENT_KEYS,
+  queryKeys.pack,
+  queryKeys.blocks,
+  queryKeys.mapPins,
   queryKeys.conversations,
   queryKeys.posts,
 ];
@@ -52,9 +56,13 @@ export function invalidatePackQueries(queryClient: QueryClient): Promise<void> {
 /** No event refetches the Flip Pup deck, which would reorder the cards during a swipe. */
 export function invalidateOnSocketEvents(queryClient: QueryClient, socket: AppSocket): void {
   socket.subscribe('wag:changed', () => invalidateWagQueries(queryClient));
+  socket.subscribe('pack:changed', () => invalidatePackQueries(queryClient));
   socket.subscribe(
-    'pack:changed',
-    throttleCallback(() => invalidatePackQueries(queryClient), PACK_REFETCH_INTERVAL_MS),
+    'requests:changed',
+    throttleCallback(
+      () => invalidateKeys(queryClient, REQUEST_DEPENDENT_KEYS),
+      REQUEST_REFETCH_INTERVAL_MS,
+    ),
   );
   // Events emitted while the socket was disconnected are lost.
   socket.subscribe('connect', () =>

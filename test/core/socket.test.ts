@@ -73,6 +73,15 @@ test.each(['wag:changed', 'pack:changed'] as const)(
   },
 );
 
+test('a block directly after another change invalidates the pins at once', async () => {
+  const { core, socket } = await startCore(getAppSocket);
+  await socket.acceptConnection();
+  await socket.emitToClient('pack:changed');
+  core.queryClient.setQueryData(queryKeys.mapPins, buildPage());
+  await socket.emitToClient('pack:changed');
+  expect(core.queryClient.getQueryState(queryKeys.mapPins)?.isInvalidated).toBe(true);
+});
+
 test('connecting invalidates the messages and not the deck', async () => {
   const { core, socket } = await startCore(getAppSocket);
   core.queryClient.setQueryData(queryKeys.messages, buildPage());

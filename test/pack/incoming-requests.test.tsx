@@ -24,7 +24,7 @@ test('a new request appears without a refresh', async () => {
   const { api, socket } = await renderRequests([]);
   api.setResponse('GET /pack-requests', buildPage([pearlRequest]));
 
-  await socket.emitToClient('pack:changed', {});
+  await socket.emitToClient('requests:changed', {});
 
   expect(await screen.findByText('Pack requests · 1')).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ async def test_a_request_updates_the_receivers_open_app(biscuit, scout, connect_
 
     await biscuit.send_pack_request(scout)
 
-    assert await socket.wait_for_event("pack:changed") == {}
+    assert await socket.wait_for_event("requests:changed") == {}
 
 
 async def test_a_cancellation_updates_the_receivers_open_app(biscuit, scout, connect_socket):
@@ -44,7 +44,7 @@ async def test_a_cancellation_updates_the_receivers_open_app(biscuit, scout, con
 
     await biscuit.call_api("POST", f"/pack-requests/{request['id']}/cancel")
 
-    assert await socket.wait_for_event("pack:changed") == {}
+    assert await socket.wait_for_event("requests:changed") == {}
 
 
 async def test_an_acceptance_updates_the_senders_open_app(biscuit, scout, connect_socket):

@@ -52,6 +52,6 @@ async def test_a_start_does_not_reach_a_dog_outside_the_pack(owner, create_owner
     await owner.start_wag()
     # Events arrive in order, so a wag:changed event would precede this one.
     await owner.send_pack_request(stranger)
-    await socket.wait_for_event("pack:changed")
+    await socket.wait_for_event("requests:changed")
 
     assert socket.events["wag:changed"].empty()

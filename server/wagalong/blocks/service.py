@@ -11,6 +11,7 @@ from wagalong.locks import lock_dogs
 from wagalong.models.block import Block
 from wagalong.models.dog import Dog
 from wagalong.models.pack import PackMembership, PackRequest, RequestStatus
+from wagalong.pack.events import emit_to_owners
 from wagalong.pack.queries import is_membership_between, is_request_between
 from wagalong.pagination import Page, Paginator, select_newest_first
 from wagalong.realtime import Event
@@ -60,7 +61,8 @@ async def block_dog(context: Context, dog: Dog, other_dog_id: UUID) -> None:
         .values(status=RequestStatus.CANCELLED)
     )
     await session.commit()
-    await emit_block_changed(context, dog, other_dog)
+    # A removal from the Pack emits the same event, so it does not reveal the block.
+    await emit_to_owners(context, Event.PACK_CHANGED, dog, other_dog)
 
 
 async def unblock_dog(context: Context, dog: Dog, other_dog_id: UUID) -> None:
@@ -73,10 +75,4 @@ async def unblock_dog(context: Context, dog: Dog, other_dog_id: UUID) -> None:
         delete(Block).where(Block.blocker_dog == dog.id, Block.blocked_dog == other_dog_id)
     )
     await context.session.commit()
-    await emit_block_changed(context, dog, other_dog)
-
-
-async def emit_block_changed(context: Context, dog: Dog, other_dog: Dog) -> None:
-    """Uses the event of every other Pack change, so it does not reveal the block."""
-    user_ids = [dog.owner_id, other_dog.owner_id]
-    await context.runtime.realtime.emit_to_users(user_ids, Event.PACK_CHANGED)
+    await emit_to_owners(context, Event.PACK_CHANGED, dog, other_dog)

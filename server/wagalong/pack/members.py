@@ -18,10 +18,11 @@ from wagalong.dogs.views import DOG_SUMMARY_COLUMNS, build_dog_summary
 from wagalong.models.dog import Dog
 from wagalong.models.pack import PackMembership
 from wagalong.models.wag import WagStatus
+from wagalong.pack.events import emit_to_owners
 from wagalong.pack.queries import is_membership_between
-from wagalong.pack.requests import emit_pack_changed
 from wagalong.pack.schemas import PackMember
 from wagalong.pagination import FETCH_LIMIT, LAST_ID, Page, Paginator
+from wagalong.realtime import Event
 from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
 from wagalong.visibility import (
     is_hidden_from,
@@ -86,4 +87,4 @@ async def remove_member(context: Context, dog: Dog, member_id: UUID) -> None:
         delete(PackMembership).where(is_membership_between(dog.id, member_id))
     )
     await context.session.commit()
-    await emit_pack_changed(context, dog, member)
+    await emit_to_owners(context, Event.PACK_CHANGED, dog, member)

@@ -17,6 +17,7 @@ from wagalong.errors import ConflictError, ErrorCode, InvalidFieldError, NotFoun
 from wagalong.locks import lock_dogs
 from wagalong.models.dog import Dog
 from wagalong.models.pack import PackMembership, PackRequest, RequestStatus
+from wagalong.pack.events import emit_to_owners
 from wagalong.pack.queries import (
     is_incoming_request,
     is_membership_between,
@@ -112,7 +113,7 @@ async def create_request(context: Context, *, sender: Dog, receiver: Dog) -> Pac
     request = PackRequest(from_dog=sender.id, to_dog=receiver.id, created_at=context.now)
     context.session.add(request)
     await context.session.commit()
-    await emit_pack_changed(context, sender, receiver)
+    await emit_to_owners(context, Event.REQUESTS_CHANGED, sender, receiver)
     if not was_notified:
         notification = PushNotification(
             title="New Pack request",
@@ -134,7 +135,7 @@ async def create_membership(
         delete(PackRequest).where(is_request_between(dog_a, dog_b), PackRequest.id != request.id)
     )
     await context.session.commit()
-    await emit_pack_changed(context, sender, receiver)
+    await emit_to_owners(context, Event.PACK_CHANGED, sender, receiver)
     notification = PushNotification(
         title=f"{receiver.name} is in your Pack!",
         body="Time to plan your first play date.",
@@ -154,7 +155,7 @@ async def decline_request(context: Context, dog: Dog, request_id: UUID) -> None:
     request.status = RequestStatus.DECLINED
     request.declined_at = context.now
     await context.session.commit()
-    await emit_pack_changed(context, dog)
+    await emit_to_owners(context, Event.REQUESTS_CHANGED, dog)
 
 
 async def cancel_request(context: Context, dog: Dog, request_id: UUID) -> None:
@@ -167,7 +168,7 @@ async def cancel_request(context: Context, dog: Dog, request_id: UUID) -> None:
     request.status = RequestStatus.CANCELLED
     receiver = await context.session.get_one(Dog, request.to_dog)
     await context.session.commit()
-    await emit_pack_changed(context, dog, receiver)
+    await emit_to_owners(context, Event.REQUESTS_CHANGED, dog, receiver)
 
 
 async def lock_incoming_request(context: Context, dog: Dog, request_id: UUID) -> PackRequest:
@@ -198,7 +199,3 @@ async def lock_request(
             ErrorCode.REQUEST_NOT_PENDING, f"Pack request {request_id} is no longer pending"
         )
     return request
-
-
-async def emit_pack_changed(context: Context, *dogs: Dog) -> None:
-    await context.runtime.realtime.emit_to_users((dog.owner_id for dog in dogs), Event.PACK_CHANGED)

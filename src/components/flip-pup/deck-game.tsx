@@ -42,9 +42,11 @@ export function DeckGame({ deck, isActive }: DeckGameProps): ReactNode {
   }, [topCard]);
 
   // The back of a card opens the profile and Report, where its dog can be invited or blocked.
-  useSocketEvent('pack:changed', () => {
+  function removeFlippedCardIfStale() {
     if (topCard?.id === flippedDogId) deck.removeDogIfStale(topCard.id);
-  });
+  }
+  useSocketEvent('pack:changed', removeFlippedCardIfStale);
+  useSocketEvent('requests:changed', removeFlippedCardIfStale);
 
   function dismissHint() {
     if (!hasSeenHint) deckPreferences.setState({ hasSeenHint: true });
