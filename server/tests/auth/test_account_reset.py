@@ -35,6 +35,15 @@ async def test_sharing_returns_to_its_defaults(mail_sign_in, owner, database):
     assert rows == [{"visibility": "pack", "push_token": None, "state": "nap"}]
 
 
+async def test_request_sent_earlier_cannot_be_accepted_afterwards(mail_sign_in, owner, scout):
+    request = await owner.send_pack_request(scout)
+    await mail_sign_in.create_signed_in_client(owner.email)
+
+    response = await scout.client.post(f"/pack-requests/{request['id']}/accept")
+
+    assert response.status_code == 409
+
+
 async def test_later_mail_sign_in_resets_nothing(mail_sign_in, owner):
     first_client = await mail_sign_in.create_signed_in_client(owner.email)
     await first_client.put("/me/password", json={"new_password": "a new password"})

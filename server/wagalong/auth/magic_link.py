@@ -10,7 +10,7 @@ from email.utils import make_msgid
 from urllib.parse import urlencode
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from wagalong.auth.schemas import SIGN_IN_CODE_LENGTH, MailSessionToken
@@ -19,6 +19,8 @@ from wagalong.context import Context
 from wagalong.errors import ApiError, ErrorCode, UnavailableError
 from wagalong.mail import MailDeliveryError
 from wagalong.models.auth import AuthSession, SignInCode, SignInMethod
+from wagalong.models.dog import Dog
+from wagalong.models.pack import PackRequest, RequestStatus
 from wagalong.models.user import User, Visibility
 from wagalong.rate_limiter import RateLimit
 from wagalong.rendering import render_template
@@ -95,12 +97,25 @@ async def verify_sign_in_code(context: Context, email: str, code: str) -> MailSe
         user.visibility = Visibility.PACK
         socket_ids = await revoke_sessions(context, AuthSession.user_id == user.id)
         stopped_dog_ids = await clear_wag_status(context, user.id)
+        await cancel_sent_requests(context, user)
     user.email_verified_at = context.now
     token = await create_session_token(context, user, SignInMethod.MAIL)
     await context.session.commit()
     await context.runtime.realtime.disconnect_sockets(socket_ids)
     await emit_wag_changed(context, stopped_dog_ids)
     return MailSessionToken(token=token, was_account_reset=needs_reset)
+
+
+async def cancel_sent_requests(context: Context, user: User) -> None:
+    """Otherwise their receivers could join the Pack after the owner has reviewed it."""
+    await context.session.execute(
+        update(PackRequest)
+        .where(
+            PackRequest.from_dog.in_(select(Dog.id).where(Dog.owner_id == user.id)),
+            PackRequest.status == RequestStatus.PENDING,
+        )
+        .values(status=RequestStatus.CANCELLED)
+    )
 
 
 async def consume_code(context: Context, email: str, code: str) -> None:
