@@ -74,6 +74,11 @@ def create_owner(app):
 
 
 @pytest.fixture
+async def owner(create_owner):
+    return await create_owner()
+
+
+@pytest.fixture
 async def biscuit(create_owner):
     return await create_owner("Biscuit")
 

@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def scout(create_owner):
-    return await create_owner("Scout")
-
-
-@pytest.fixture
 def create_pack_member(create_owner, scout, push_sender):
     async def add_to_pack_of_scout(**options):
         owner = await create_owner(**options)

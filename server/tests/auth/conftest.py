@@ -6,8 +6,3 @@ from tests.support.sign_in import MailSignIn
 @pytest.fixture
 def mail_sign_in(app, mail_sender):
     return MailSignIn(app, mail_sender)
-
-
-@pytest.fixture
-async def owner(create_owner):
-    return await create_owner()

@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.support.images import list_stored_files
+
 VALID_DOG = {"name": "Biscuit", "size": "large"}
 
 
@@ -86,7 +88,7 @@ async def test_removing_the_photo_deletes_its_files(owner, settings):
 
     await save_dog(owner, photo_url=None)
 
-    assert list(settings.media_directory.rglob("*.jpg")) == []
+    assert list_stored_files(settings) == []
 
 
 async def test_account_without_a_dog_cannot_read_the_deck(owner):

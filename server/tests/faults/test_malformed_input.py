@@ -3,11 +3,6 @@ import pytest
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
-@pytest.fixture
-async def owner(create_owner):
-    return await create_owner()
-
-
 @pytest.mark.parametrize("escape", [r"\u0000", r"\ud800"], ids=["nul", "lone_surrogate"])
 @pytest.mark.parametrize(
     ("method", "path", "template"),

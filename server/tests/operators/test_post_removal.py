@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.feedback import send_report
+from tests.support.images import list_stored_files
 from wagalong.media.service import delete_unattached_media
 from wagalong.scheduler import run_job
 
@@ -35,11 +36,11 @@ async def test_resending_the_post_does_not_restore_it(run_script, owner, post):
 
 async def test_cleanup_job_deletes_the_removed_files(run_script, post, runtime, settings):
     run_script("remove_post", post_id=post["id"])
-    assert list(settings.media_directory.rglob("*.jpg")) != []
+    assert list_stored_files(settings) != []
 
     await run_job(runtime, delete_unattached_media)
 
-    assert list(settings.media_directory.rglob("*.jpg")) == []
+    assert list_stored_files(settings) == []
 
 
 async def test_report_keeps_the_caption_of_a_removed_post(run_script, owner, neighbour, post):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.images import list_stored_files
 from wagalong.geo import Position
 from wagalong.models.base import Base
 
@@ -65,7 +66,7 @@ async def test_no_table_holds_anything_of_the_user(deleted_owner, database):
 
 
 async def test_no_photo_file_remains(deleted_owner, settings):
-    assert list(settings.media_directory.rglob("*.*")) == []
+    assert list_stored_files(settings) == []
 
 
 async def test_safety_report_stays_without_its_author(deleted_owner, database):

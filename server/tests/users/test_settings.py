@@ -10,11 +10,6 @@ async def get_settings(owner):
     return {field: me[field] for field in DEFAULT_SETTINGS}
 
 
-@pytest.fixture
-async def owner(create_owner):
-    return await create_owner()
-
-
 async def test_a_new_account_shares_with_its_pack_only(owner):
     assert await get_settings(owner) == DEFAULT_SETTINGS
 

@@ -6,11 +6,6 @@ from tests.support.owners import PASSWORD, create_client
 
 
 @pytest.fixture
-async def owner(create_owner):
-    return await create_owner()
-
-
-@pytest.fixture
 async def second_session(app, client, owner):
     """`owner`, signed in on another phone."""
     response = await client.post("/auth/login", json={"email": owner.email, "password": PASSWORD})
