@@ -27,6 +27,7 @@ export function createBrowserPhotos(device: DeviceControls): PhotoService {
       const uri = await encodeDataUrl(await readBlob(photo.uri));
       return { status: 'picked', photo: { ...photo, uri } };
     },
+    resolvePhotoUri: (uri) => uri,
     async createUploadForm(photo) {
       const form = new FormData();
       form.append('file', await readBlob(photo.uri), 'photo.jpg');

@@ -18,8 +18,8 @@ function getPhotoDirectory(): Directory {
 }
 
 /** Uses only the file name, because an iOS app update changes the document directory's path. */
-function getPhotoFile(photo: LocalPhoto): File {
-  return new File(getPhotoDirectory(), Paths.basename(photo.uri));
+function getPhotoFile(uri: string): File {
+  return new File(getPhotoDirectory(), Paths.basename(uri));
 }
 
 export const photoService: PhotoService = {
@@ -33,19 +33,20 @@ export const photoService: PhotoService = {
     const photo = await encodeJpeg(rawUri).finally(() => new File(rawUri).delete());
 
     getPhotoDirectory().create({ idempotent: true });
-    const storedFile = getPhotoFile(photo);
+    const storedFile = getPhotoFile(photo.uri);
     await new File(photo.uri).move(storedFile);
     return { status: 'picked', photo: { ...photo, uri: storedFile.uri } };
   },
 
+  resolvePhotoUri: (uri) => getPhotoFile(uri).uri,
   async createUploadForm(photo) {
     const form = new FormData();
-    form.append('file', { uri: getPhotoFile(photo).uri, name: 'photo.jpg', type: 'image/jpeg' });
+    form.append('file', { uri: getPhotoFile(photo.uri).uri, name: 'photo.jpg', type: 'image/jpeg' });
     return form;
   },
 
   async deletePhoto(photo) {
-    const file = getPhotoFile(photo);
+    const file = getPhotoFile(photo.uri);
     if (file.exists) file.delete();
   },
 

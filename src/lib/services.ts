@@ -70,6 +70,8 @@ export type PhotoPickResult =
 
 export interface PhotoService {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** The current URI of a photo whose `uri` was saved earlier; an app update can move the file. */
+  resolvePhotoUri(uri: string): string;
   /** Builds the multipart body of `POST /media`. */
   createUploadForm(photo: LocalPhoto): Promise<FormData>;
   deletePhoto(photo: LocalPhoto): Promise<void>;

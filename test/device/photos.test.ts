@@ -102,6 +102,12 @@ test('the upload part points into the current document directory after an app up
   });
 });
 
+test('a saved URI resolves into the current document directory after an app update', () => {
+  expect(photoService.resolvePhotoUri('file:///old-container/photos/queued.jpg')).toBe(
+    `${Paths.document.uri}photos/queued.jpg`,
+  );
+});
+
 test('a photo can be deleted twice', async () => {
   const photo = await pickFromGallery();
 

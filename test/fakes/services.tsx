@@ -45,6 +45,7 @@ function createFakePhotos(device: DeviceControls, storedPhotoUris: Set<string>):
       storedPhotoUris.add(photo.uri);
       return { status: 'picked', photo };
     },
+    resolvePhotoUri: (uri) => uri,
     async createUploadForm(photo) {
       const form = new FormData();
       form.append('file', photo.uri);
