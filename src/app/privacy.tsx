@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { navigateBack } from '@/components/ui/back-button';
-import { Button } from '@/components/ui/button';
 import { PRIVACY_SECTIONS } from '@/components/more/privacy-sections';
+import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { StackPage } from '@/components/ui/stack-page';
+import { navigateBack } from '@/lib/navigation';
 
 export default function PrivacyScreen(): ReactNode {
   return (

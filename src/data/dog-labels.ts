@@ -1,6 +1,7 @@
 import { AgeGroupSchema, DogSizeSchema, TemperamentSchema } from '@/api/schemas.gen';
 import type { AgeGroup, DogSize, Temperament } from '@/api/types.gen';
-import { countCalendarDays, formatCount, parseCalendarDate } from '@/data/time';
+import { formatCount } from '@/data/text';
+import { countCalendarDays, parseCalendarDate } from '@/data/time';
 
 export const SIZE_LABELS: Record<DogSize, string> = {
   small: 'Small',

@@ -1,14 +1,10 @@
 import { DogInputSchema } from '@/api/schemas.gen';
-import { countCharacters } from '@/data/text';
+import { validateMaxLength } from '@/data/text';
 import { formatCalendarDate } from '@/data/time';
 
 export const MAX_NAME_LENGTH = DogInputSchema.properties.name.maxLength;
 export const MAX_BREED_LENGTH = DogInputSchema.properties.breed.anyOf[0].maxLength;
 export const MAX_BIO_LENGTH = DogInputSchema.properties.bio.anyOf[0].maxLength;
-
-export function validateMaxLength(text: string, maxLength: number): string | undefined {
-  return countCharacters(text) > maxLength ? `Use at most ${maxLength} characters.` : undefined;
-}
 
 export function validateDogName(name: string): string | undefined {
   return name.trim() === '' ? 'Enter your dog’s name.' : validateMaxLength(name, MAX_NAME_LENGTH);

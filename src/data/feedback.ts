@@ -1,7 +1,6 @@
 import { FeedbackInputSchema } from '@/api/schemas.gen';
 import type { FeedbackTopic } from '@/api/types.gen';
-import { countCharacters } from '@/data/text';
-import { formatCount } from '@/data/time';
+import { countCharacters, formatCount } from '@/data/text';
 
 const MIN_NOTE_LENGTH = FeedbackInputSchema.properties.body.minLength;
 export const MAX_NOTE_LENGTH = FeedbackInputSchema.properties.body.maxLength;

@@ -1,10 +1,7 @@
+import { formatCount } from '@/data/text';
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-
-/** For example "1 year" or "3 weeks". Hermes has no `Intl.PluralRules`. */
-export function formatCount(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
-}
 
 /** For example "1 h 40 min", and at least "1 min". */
 export function formatDuration(durationMs: number): string {

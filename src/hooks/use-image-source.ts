@@ -4,11 +4,10 @@ import { useStore } from 'zustand';
 import { useContainer } from '@/hooks/use-container';
 
 /** The session token goes only with the API's relative URLs. Any other URI is a local photo. */
-export function useImageSource(url: string | null, size?: 'small'): ImageSource | undefined {
+export function useImageSource(url: string, size?: 'small'): ImageSource | undefined {
   const { services, session } = useContainer();
   const token = useStore(session.store, (state) => state.token);
 
-  if (url === null) return undefined;
   if (!url.startsWith('/')) return { uri: services.photos.resolvePhotoUri(url) };
   if (token === null) return undefined;
   return {

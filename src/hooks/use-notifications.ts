@@ -6,7 +6,7 @@ import { updateMe } from '@/api/sdk.gen';
 import { useContainer } from '@/hooks/use-container';
 import { useHasNotificationPermission } from '@/hooks/use-notification-permission';
 import { useSocketEvent } from '@/hooks/use-socket-event';
-import { getPathname, openRoute } from '@/lib/open-route';
+import { getPathname, openRoute } from '@/lib/navigation';
 import type { NotificationService } from '@/lib/services';
 import { presentNotification } from '@/store/present-notification';
 import { isWagAlert } from '@/store/wag-alerts';

@@ -2,11 +2,6 @@ import { useContainer } from '@/hooks/use-container';
 import type { LocalPhoto, PhotoSource } from '@/lib/services';
 import { showSettingsToast, showToast } from '@/store/toast-store';
 
-const DENIED_MESSAGES: Record<PhotoSource, string> = {
-  camera: 'Allow camera access to take a photo.',
-  gallery: 'Allow photo access to choose a picture.',
-};
-
 /** The returned function resolves to null when no photo was picked, and explains a failure. */
 export function usePickPhoto(): (source: PhotoSource) => Promise<LocalPhoto | null> {
   const { photos, system } = useContainer().services;
@@ -16,7 +11,7 @@ export function usePickPhoto(): (source: PhotoSource) => Promise<LocalPhoto | nu
     if (result === null) {
       showToast({ message: 'We couldn’t get that photo. Please try another.' });
     } else if (result.status === 'denied') {
-      showSettingsToast(system, DENIED_MESSAGES[source]);
+      showSettingsToast(system, 'Allow camera access to take a photo.');
     }
     return result?.status === 'picked' ? result.photo : null;
   };

@@ -3,13 +3,14 @@ import {
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
+  useQueryClient,
 } from '@tanstack/react-query';
 
 import { deletePost, listDogPosts, listFeed } from '@/api/sdk.gen';
 import type { PostView } from '@/api/types.gen';
 import { useContainer } from '@/hooks/use-container';
 import { parseError } from '@/lib/api-error';
-import { createPagedQuery, updatePages } from '@/lib/pagination';
+import { createPagedQuery, type Pages, updatePages } from '@/lib/pagination';
 import { invalidateKeys } from '@/lib/query-invalidation';
 import { queryKeys } from '@/lib/query-keys';
 import type { ListedPost } from '@/store/post-outbox';
@@ -65,4 +66,13 @@ export function useDeletePost(): UseMutationResult<void, Error, ListedPost> {
       showToast({ message: 'Post deleted.' });
     },
   });
+}
+
+/** The post as one of the loaded lists holds it. */
+export function useCachedPost(postId: string | undefined): PostView | undefined {
+  return useQueryClient()
+    .getQueriesData<Pages<PostView>>({ queryKey: queryKeys.posts })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((post) => post.id === postId);
 }

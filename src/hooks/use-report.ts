@@ -1,12 +1,10 @@
-import { type MutationStatus, useMutation, useQueryClient } from '@tanstack/react-query';
+import { type MutationStatus, useMutation } from '@tanstack/react-query';
 
-import type { PostView, ReportReason } from '@/api/types.gen';
+import type { ReportReason } from '@/api/types.gen';
 import { buildReportBody, type ReportTarget } from '@/data/report';
 import { useBlockDog } from '@/hooks/use-blocks';
 import { useContainer } from '@/hooks/use-container';
 import { useOutboxEntries } from '@/hooks/use-outbox';
-import type { Pages } from '@/lib/pagination';
-import { queryKeys } from '@/lib/query-keys';
 import type { FeedbackDraft } from '@/store/feedback-drafts';
 import type { QueuedNote } from '@/store/feedback-outbox';
 import { showToast } from '@/store/toast-store';
@@ -64,13 +62,4 @@ export function useReportSubmission(target: ReportTarget): ReportSubmission {
     },
     retryBlock: () => block.mutate(null),
   };
-}
-
-/** The post as one of the loaded lists holds it. */
-export function useCachedPost(postId: string | undefined): PostView | undefined {
-  return useQueryClient()
-    .getQueriesData<Pages<PostView>>({ queryKey: queryKeys.posts })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((post) => post.id === postId);
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '@/data/time';
+import { formatCount } from '@/data/text';
 import { useContainer } from '@/hooks/use-container';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOutboxEntries } from '@/hooks/use-outbox';

@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
 export interface Page<Item> {
@@ -51,4 +52,14 @@ export function prependItem<Item extends { id: string }>(
     const otherItems = items.filter(({ id }) => id !== item.id);
     return pageIndex === 0 ? [item, ...otherItems] : otherItems;
   });
+}
+
+/** Never cancels a refetch in flight, which may be removing a pin or bringing a missed message. */
+export async function loadNextPage(query: UseInfiniteQueryResult<unknown[]>): Promise<void> {
+  if (!query.hasNextPage) return;
+  const itemCount = query.data?.length ?? 0;
+  const result = await query.fetchNextPage({ cancelRefetch: false });
+  // During a refetch, that call only waits for the refetch and adds no page.
+  const isPageMissing = result.isSuccess && result.hasNextPage && result.data.length <= itemCount;
+  if (isPageMissing) await query.fetchNextPage({ cancelRefetch: false });
 }

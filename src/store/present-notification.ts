@@ -1,4 +1,4 @@
-import { openRoute } from '@/lib/open-route';
+import { openRoute } from '@/lib/navigation';
 import type { LocalNotification, NotificationService } from '@/lib/services';
 import { showToast } from '@/store/toast-store';
 

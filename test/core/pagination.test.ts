@@ -2,16 +2,17 @@ import { InfiniteQueryObserver } from '@tanstack/react-query';
 
 import { listFeed } from '@/api/sdk.gen';
 import type { PostView } from '@/api/types.gen';
-import { createPagedQuery, updatePages } from '@/lib/pagination';
+import { createPagedQuery, loadNextPage, updatePages } from '@/lib/pagination';
 import { queryKeys } from '@/lib/query-keys';
 
+import { createDeferred } from '../support/environment';
 import { buildPage, buildPost } from '../support/factories';
 import { startCore } from '../support/start-core';
 
 const NEWER_POST = buildPost();
 const OLDER_POST = buildPost();
 
-async function loadTwoPages() {
+async function loadFirstPage() {
   const options = createPagedQuery(queryKeys.feed, (cursor) => listFeed({ query: { cursor } }));
   const {
     api,
@@ -23,8 +24,13 @@ async function loadTwoPages() {
   );
   feed.subscribe(jest.fn());
   await feed.refetch();
-  await feed.fetchNextPage();
-  return { feed, queryClient: core.queryClient };
+  return { api, feed, queryClient: core.queryClient };
+}
+
+async function loadTwoPages() {
+  const app = await loadFirstPage();
+  await loadNextPage(app.feed.getCurrentResult());
+  return app;
 }
 
 test('a paged query follows next_cursor to the end and joins the items', async () => {
@@ -42,4 +48,20 @@ test('updatePages changes the items of a later page', async () => {
     updatePages<PostView>((posts) => posts.filter(({ id }) => id !== OLDER_POST.id)),
   );
   expect(feed.getCurrentResult().data).toEqual([NEWER_POST]);
+});
+
+test('a next page that is requested during a refetch follows the refetched items', async () => {
+  const { api, feed } = await loadFirstPage();
+  const refetchedPost = buildPost();
+  const firstPage = createDeferred();
+  api.setResponse('GET /feed', ({ query }) =>
+    query.has('cursor') ? buildPage([OLDER_POST]) : firstPage.promise,
+  );
+  void feed.refetch();
+
+  const nextPage = loadNextPage(feed.getCurrentResult());
+  firstPage.resolve(buildPage([refetchedPost], 'older'));
+  await nextPage;
+
+  expect(feed.getCurrentResult().data).toEqual([refetchedPost, OLDER_POST]);
 });

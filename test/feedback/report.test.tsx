@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ReportTarget } from '@/data/report';
-import { openReport } from '@/lib/open-report';
+import { openReport } from '@/lib/navigation';
 import { queryKeys } from '@/lib/query-keys';
 
 import { createFeedbackResponses, getNoteInput, NOTE_TEXT, pressRadio, typeNote } from './helpers';

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { MainNavigator } from '@/components/navigation/main-navigator';
 import { Button } from '@/components/ui/button';
 import { CenteredPage } from '@/components/ui/centered-page';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { useContainer } from '@/hooks/use-container';
 import { MeContext, useMeQuery } from '@/hooks/use-me';
 import { useTheme } from '@/hooks/use-theme';

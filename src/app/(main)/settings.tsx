@@ -7,21 +7,18 @@ import { PrivacySettings } from '@/components/settings/privacy-settings';
 import { VisibilitySettings } from '@/components/settings/visibility-settings';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StackPage } from '@/components/ui/stack-page';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useMyDog } from '@/hooks/use-me';
 
 export default function SettingsScreen(): ReactNode {
   const dog = useMyDog();
-  const isOnline = useIsOnline();
   return (
     <StackPage title="Settings">
       <ScrollContent>
-        {!isOnline && (
-          <Banner tone="offline" message="You’re offline. Reconnect to change your settings." />
-        )}
+        <OfflineBanner message="You’re offline. Reconnect to change your settings." />
         <VisibilitySettings />
         <AlertSettings />
         <PrivacySettings />

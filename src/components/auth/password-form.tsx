@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { navigateBack } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { FormErrorBanner } from '@/components/ui/form-error-banner';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -13,6 +12,7 @@ import {
 import { useSetPassword } from '@/hooks/use-account';
 import { parseError } from '@/lib/api-error';
 import { setFormError } from '@/lib/form-errors';
+import { navigateBack } from '@/lib/navigation';
 
 type PasswordFormProps = {
   needsCurrentPassword: boolean;

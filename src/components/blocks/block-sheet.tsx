@@ -6,7 +6,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import type { SheetProps } from '@/components/ui/sheet';
 import { useBlockDog } from '@/hooks/use-blocks';
-import { openReport } from '@/lib/open-report';
+import { openReport } from '@/lib/navigation';
 import { showToast } from '@/store/toast-store';
 
 type BlockTarget = Pick<DogSummary, 'id' | 'name'>;

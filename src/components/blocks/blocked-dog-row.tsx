@@ -5,7 +5,7 @@ import type { DogSummary } from '@/api/types.gen';
 import { Button } from '@/components/ui/button';
 import { DogRow } from '@/components/ui/dog-row';
 import { spacing } from '@/constants/theme';
-import { openReport } from '@/lib/open-report';
+import { openReport } from '@/lib/navigation';
 
 type BlockedDogRowProps = { dog: DogSummary; onUnblock: () => void };
 

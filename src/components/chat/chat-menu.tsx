@@ -4,8 +4,7 @@ import { BlockSheet } from '@/components/blocks/block-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuAction, MenuSheet } from '@/components/ui/menu-sheet';
 import type { ChatDog } from '@/data/chat-message';
-import { openDogProfile } from '@/lib/open-dog-profile';
-import { openReport } from '@/lib/open-report';
+import { openDogProfile, openReport } from '@/lib/navigation';
 
 export function ChatMenu({ dog, isReadOnly }: { dog: ChatDog; isReadOnly: boolean }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'block' | null>(null);

@@ -8,7 +8,7 @@ import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import type { ChatDog } from '@/data/chat-message';
 import { useIsLive } from '@/hooks/use-is-live';
 import { usePack } from '@/hooks/use-pack';
-import { openDogProfile } from '@/lib/open-dog-profile';
+import { openDogProfile } from '@/lib/navigation';
 
 type ChatTitleProps = {
   dog: ChatDog;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConversationRow } from '@/components/chat/conversation-row';
 import { PackRequestsSection } from '@/components/pack/pack-requests-section';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GroupCell } from '@/components/ui/group-cell';
-import { QueryFallback } from '@/components/ui/query-content';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useContentPadding } from '@/components/ui/use-content-padding';
@@ -17,11 +17,12 @@ import { spacing } from '@/constants/theme';
 import { buildConversationItems } from '@/data/conversation-list';
 import { useConversations } from '@/hooks/use-conversations';
 import { useIsLive } from '@/hooks/use-is-live';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useMyDog } from '@/hooks/use-me';
 import { useQueuedMessages } from '@/hooks/use-messages';
 import { useNow } from '@/hooks/use-now';
 import { usePack } from '@/hooks/use-pack';
+import { openFlipPup } from '@/lib/navigation';
+import { loadNextPage } from '@/lib/pagination';
 
 export function ConversationList(): ReactNode {
   const padding = useContentPadding();
@@ -50,7 +51,7 @@ export function ConversationList(): ReactNode {
         </GroupCell>
       )}
       ListHeaderComponent={ConversationListHeader}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       // Otherwise a conversation that moves to the top is inserted above the visible rows.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
@@ -59,15 +60,9 @@ export function ConversationList(): ReactNode {
 }
 
 function ConversationListHeader(): ReactNode {
-  const isOnline = useIsOnline();
   return (
     <View style={styles.header}>
-      {!isOnline && (
-        <Banner
-          tone="offline"
-          message="You’re offline. New messages will arrive when you’re back."
-        />
-      )}
+      <OfflineBanner message="You’re offline. New messages will arrive when you’re back." />
       <PackRequestsSection />
       <SectionHeading small title="Conversations" />
     </View>
@@ -81,7 +76,7 @@ function NoConversations(): ReactNode {
       {hasPackMembers ? (
         <Button icon="paw" label="Message your Pack" onPress={() => router.navigate('/pack')} />
       ) : (
-        <Button icon="paw" label="Find playmates" onPress={() => router.navigate('/flip-pup')} />
+        <Button icon="paw" label="Find playmates" onPress={openFlipPup} />
       )}
     </EmptyState>
   );

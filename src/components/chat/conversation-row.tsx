@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { formatConversationTime } from '@/data/chat-time';
 import { type ConversationItem, formatMessagePreview } from '@/data/conversation-list';
-import { openChat } from '@/lib/open-chat';
+import { openChat } from '@/lib/navigation';
 
 export function ConversationRow({
   dog,

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { MessageSkeletons } from '@/components/chat/message-skeletons';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import type { Chat } from '@/hooks/use-chat';
 import { useIsOnline } from '@/hooks/use-is-online';

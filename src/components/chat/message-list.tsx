@@ -13,6 +13,7 @@ import type { ThreadItem } from '@/data/chat-thread';
 import type { Chat } from '@/hooks/use-chat';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
+import { loadNextPage } from '@/lib/pagination';
 
 /** Within this distance of the newest message, the list scrolls to each new one. */
 const AUTOSCROLL_DISTANCE = 120;
@@ -32,16 +33,9 @@ export function MessageList({ chat, dogName, listRef }: MessageListProps): React
   const [viewedKey, setViewedKey] = useState<string | null>(null);
   const olderQuery = messagesQuery.hasNextPage ? messagesQuery : missingQuery;
 
-  async function loadOlderMessages(): Promise<void> {
-    if (!messagesQuery.hasNextPage) return;
-    // `fetchNextPage` alone would cancel the refetch that brings the missed messages.
-    if (messagesQuery.isRefetching) await messagesQuery.refetch({ cancelRefetch: false });
-    await messagesQuery.fetchNextPage({ cancelRefetch: false });
-  }
-
   async function retryLoading(): Promise<void> {
     await olderQuery?.refetch();
-    await loadOlderMessages();
+    await loadNextPage(messagesQuery);
   }
 
   return (
@@ -64,7 +58,7 @@ export function MessageList({ chat, dogName, listRef }: MessageListProps): React
           )
         }
         initialNumToRender={16}
-        onEndReached={loadOlderMessages}
+        onEndReached={() => loadNextPage(messagesQuery)}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > nativeEvent.layoutMeasurement.height)

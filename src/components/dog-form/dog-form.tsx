@@ -15,8 +15,8 @@ import {
   MAX_BREED_LENGTH,
   MAX_NAME_LENGTH,
   validateDogName,
-  validateMaxLength,
 } from '@/data/dog-validation';
+import { validateMaxLength } from '@/data/text';
 import type { DogFormValues } from '@/hooks/use-dog-form';
 import { useMeQuery } from '@/hooks/use-me';
 

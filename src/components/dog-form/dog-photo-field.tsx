@@ -3,8 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { PhotoSourceButtons } from '@/components/ui/photo-source-buttons';
 import { radii, spacing } from '@/constants/theme';
 import { useContainer } from '@/hooks/use-container';
 import type { DogFormValues } from '@/hooks/use-dog-form';
@@ -54,20 +54,7 @@ export function DogPhotoField({ control, dogId }: DogPhotoFieldProps): ReactNode
         )}
       </View>
       <View style={styles.buttons}>
-        <Button
-          compact
-          variant="secondary"
-          icon="camera-outline"
-          label="Camera"
-          onPress={() => replacePhoto('camera')}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon="images-outline"
-          label="Gallery"
-          onPress={() => replacePhoto('gallery')}
-        />
+        <PhotoSourceButtons onPress={replacePhoto} />
       </View>
     </View>
   );

@@ -6,14 +6,14 @@ import { ProfileHeader, ProfileSkeleton } from '@/components/dog-profile/profile
 import { ProfileMenu } from '@/components/dog-profile/profile-menu';
 import { ProfileTopBar } from '@/components/dog-profile/profile-top-bar';
 import { DogPostsList } from '@/components/posts/dog-posts-list';
-import { navigateBack } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { CenteredPage } from '@/components/ui/centered-page';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { sizes } from '@/constants/theme';
 import { useDogProfile } from '@/hooks/use-dog-profile';
 import { useTheme } from '@/hooks/use-theme';
+import { navigateBack } from '@/lib/navigation';
 
 const MAX_PICTURE_HEIGHT_RATIO = 0.48;
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { spacing } from '@/constants/theme';
 import { usePackActions } from '@/hooks/use-pack-actions';
-import { openChat } from '@/lib/open-chat';
+import { openChat } from '@/lib/navigation';
 
 export function ProfileActions({ dog }: { dog: DogProfile }): ReactNode {
   const { sendRequest, acceptRequest, declineRequest } = usePackActions();

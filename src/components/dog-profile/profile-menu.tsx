@@ -2,12 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import type { DogProfile } from '@/api/types.gen';
 import { BlockSheet } from '@/components/blocks/block-sheet';
-import { navigateBack } from '@/components/ui/back-button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuAction, MenuSheet } from '@/components/ui/menu-sheet';
 import { usePackActions } from '@/hooks/use-pack-actions';
-import { openReport } from '@/lib/open-report';
+import { navigateBack, openReport } from '@/lib/navigation';
 
 /** A block makes `dog` null. The sheets stay mounted, so that they can finish closing. */
 export function ProfileMenu({ dog }: { dog: DogProfile | null }): ReactNode {

@@ -8,7 +8,7 @@ import { QueuedNotes } from '@/components/feedback/queued-notes';
 import { SentNoteCard } from '@/components/feedback/sent-note-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { radii, spacing } from '@/constants/theme';
@@ -16,6 +16,7 @@ import { useContainer } from '@/hooks/use-container';
 import { useFeedbackNotes, useMarkRepliesRead } from '@/hooks/use-feedback';
 import { useOutboxEntries } from '@/hooks/use-outbox';
 import { useTheme } from '@/hooks/use-theme';
+import { loadNextPage } from '@/lib/pagination';
 
 /** The distance from a caret on the note's first line to just below Send. */
 const KEYBOARD_CLEARANCE = 200;
@@ -83,7 +84,7 @@ export function NoteList({ form }: { form: ReactNode }): ReactNode {
         onViewableItemsChanged={({ viewableItems }) =>
           setVisibleIndices(viewableItems.map(({ index }) => index))
         }
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         contentContainerStyle={padding}
       />
       {unseenNote && (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { navigateBack } from '@/components/ui/back-button';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,6 +8,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { spacing } from '@/constants/theme';
 import type { ReportSubmission } from '@/hooks/use-report';
 import { getErrorMessage } from '@/lib/error-messages';
+import { navigateBack } from '@/lib/navigation';
 import { describeQueuedNote } from '@/store/feedback-outbox';
 
 type ReportResultProps = { dogName: string; submission: ReportSubmission };

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Photo } from '@/components/ui/photo';
 import { radii, spacing } from '@/constants/theme';
 import { formatReportSubject, type ReportTarget } from '@/data/report';
-import { useCachedPost } from '@/hooks/use-report';
+import { useCachedPost } from '@/hooks/use-posts';
 import { useTheme } from '@/hooks/use-theme';
 
 const PICTURE_SIZE = 64;

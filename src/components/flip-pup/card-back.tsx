@@ -16,8 +16,7 @@ import { formatAge, listTemperamentLabels, SIZE_LABELS } from '@/data/dog-labels
 import { formatMonth, parseCalendarDate } from '@/data/time';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
-import { openDogProfile } from '@/lib/open-dog-profile';
-import { openReport } from '@/lib/open-report';
+import { openDogProfile, openReport } from '@/lib/navigation';
 
 type CardBackProps = { card: DeckCard; onFlip: () => void; onBlock: () => void };
 

@@ -14,7 +14,7 @@ import { getNameVariant } from '@/data/card-labels';
 import { useMyDog } from '@/hooks/use-me';
 import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/lib/haptics';
-import { openChat } from '@/lib/open-chat';
+import { openChat } from '@/lib/navigation';
 
 type CelebrationProps = { newMember: DogSummary; onDismiss: () => void };
 

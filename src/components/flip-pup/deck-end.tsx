@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import { countFilters, EMPTY_FILTERS } from '@/data/deck-filters';
 import { useDeckFilters } from '@/hooks/use-deck';
+import { openHomeArea } from '@/lib/navigation';
 
 type DeckEndProps = { canUndo: boolean; onUndo: () => void };
 
@@ -33,7 +33,7 @@ export function DeckEnd({ canUndo, onUndo }: DeckEndProps): ReactNode {
         <Button
           label="Change home area"
           variant="secondary"
-          onPress={() => router.push('/home-area')}
+          onPress={openHomeArea}
           style={styles.wideButton}
         />
       </View>

@@ -9,13 +9,12 @@ import { CardSkeleton } from '@/components/flip-pup/card-skeleton';
 import { CardStack } from '@/components/flip-pup/card-stack';
 import { DeckControls } from '@/components/flip-pup/deck-controls';
 import { LAYER_OFFSET, VISIBLE_LAYER_COUNT } from '@/components/flip-pup/stack-layer';
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
 import { describeCard } from '@/data/card-labels';
 import type { Choice } from '@/data/swipe';
 import { useContainer } from '@/hooks/use-container';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { type Deck, selectCanUndo } from '@/store/deck';
 
@@ -28,7 +27,6 @@ type DeckGameProps = {
 export function DeckGame({ deck, isActive }: DeckGameProps): ReactNode {
   const { deckPreferences } = useContainer();
   const padding = useContentPadding();
-  const isOnline = useIsOnline();
   const { cards, decisions } = useStore(deck.store);
   const canUndo = useStore(deck.store, selectCanUndo);
   const hasSeenHint = useStore(deckPreferences, (state) => state.hasSeenHint);
@@ -65,9 +63,7 @@ export function DeckGame({ deck, isActive }: DeckGameProps): ReactNode {
   return (
     <>
       <View aria-hidden={!isActive} style={[styles.game, padding, !isActive && styles.inactive]}>
-        {isActive && !isOnline && (
-          <Banner tone="offline" message="You’re offline. Reconnect to add or skip pups." />
-        )}
+        {isActive && <OfflineBanner message="You’re offline. Reconnect to add or skip pups." />}
         <View style={styles.stack}>
           {isActive && !topCard && <CardSkeleton />}
           <CardStack

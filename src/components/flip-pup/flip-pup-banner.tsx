@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useDeckPreview } from '@/hooks/use-deck-preview';
 import { useTheme } from '@/hooks/use-theme';
+import { openFlipPup } from '@/lib/navigation';
 
 type PicturedDog = Pick<DogSummary, 'id' | 'photo_url'>;
 
@@ -26,7 +26,7 @@ export function FlipPupBanner(): ReactNode {
   return (
     <Touchable
       aria-label="Flip Pup, meet new pups nearby"
-      onPress={() => router.navigate('/flip-pup')}
+      onPress={openFlipPup}
       style={[styles.banner, { backgroundColor: colors.primary, boxShadow: shadows.raised }]}
     >
       <View aria-hidden style={styles.thumbnails}>

@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router, useIsFocused, useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FlipPupButton } from '@/components/flip-pup/flip-pup-button';
 import { HomeHeader } from '@/components/home/home-header';
 import { PostList } from '@/components/posts/post-list';
 import { AppText } from '@/components/ui/app-text';
@@ -15,6 +16,7 @@ import { useContainer } from '@/hooks/use-container';
 import { useMe, useMyDog } from '@/hooks/use-me';
 import { useOutboxEntries } from '@/hooks/use-outbox';
 import { useFeed } from '@/hooks/use-posts';
+import { openHomeArea } from '@/lib/navigation';
 import { type ListedPost, prependQueuedPosts } from '@/store/post-outbox';
 
 export function HomeFeed(): ReactNode {
@@ -52,7 +54,7 @@ function EmptyFeed(): ReactNode {
   return (
     <Card padded={false} style={styles.empty}>
       <EmptyState title="No posts yet – play Flip Pup to find friends.">
-        <Button label="Play Flip Pup" icon="paw" onPress={() => router.navigate('/flip-pup')} />
+        <FlipPupButton />
       </EmptyState>
     </Card>
   );
@@ -67,11 +69,7 @@ function FeedEnd(): ReactNode {
         You’re all caught up
       </AppText>
       {!hasHomeArea && (
-        <Button
-          variant="link"
-          label="Set a home area to see nearby posts"
-          onPress={() => router.navigate('/home-area')}
-        />
+        <Button variant="link" label="Set a home area to see nearby posts" onPress={openHomeArea} />
       )}
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { WagStatusCard } from '@/components/wag/wag-status-card';
 import { radii, spacing } from '@/constants/theme';
+import { openFlipPup } from '@/lib/navigation';
 
 /** In a shorter window, the Flip Pup banner would push the first post out of view. */
 const MIN_BANNER_WINDOW_HEIGHT = 740;
@@ -30,13 +30,7 @@ export function HomeHeader({ isFeedEmpty }: HomeHeaderProps): ReactNode {
       <OutNowRow />
       {isCompact ? (
         <View style={styles.buttons}>
-          <Button
-            compact
-            icon="paw"
-            label="Flip Pup"
-            onPress={() => router.navigate('/flip-pup')}
-            style={styles.button}
-          />
+          <Button compact icon="paw" label="Flip Pup" onPress={openFlipPup} style={styles.button} />
           <NewPostButton style={styles.button} />
         </View>
       ) : (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { useInviter, useRedeemInvite } from '@/hooks/use-invites';
 import { useMeQuery } from '@/hooks/use-me';
 import { parseError } from '@/lib/api-error';

@@ -5,7 +5,7 @@ import { MapNotice } from '@/components/map/map-notice';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import { useDogProfile } from '@/hooks/use-dog-profile';
-import { openChat } from '@/lib/open-chat';
+import { openChat } from '@/lib/navigation';
 
 type MissingPinCardProps = { dogId: string; onClose: () => void };
 

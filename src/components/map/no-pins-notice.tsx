@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
 import type { MapNoticeProps } from '@/components/map/map-notice';
 import { Button } from '@/components/ui/button';
 import type { MapData } from '@/hooks/use-map-data';
 import { getErrorMessage } from '@/lib/error-messages';
+import { openFlipPup, openHomeArea } from '@/lib/navigation';
 
 type NoPinsNoticeProps = { data: MapData; Notice: ComponentType<MapNoticeProps> };
 
@@ -30,7 +30,7 @@ export function NoPinsNotice({ data, Notice }: NoPinsNoticeProps): ReactNode {
   if (needsHomeArea) {
     return (
       <Notice title="Who’s out near you?" text="Set a home area to see pups Wagging within 10 km.">
-        <Button label="Set home area" icon="home" onPress={() => router.push('/home-area')} />
+        <Button label="Set home area" icon="home" onPress={openHomeArea} />
       </Notice>
     );
   }
@@ -39,7 +39,7 @@ export function NoPinsNotice({ data, Notice }: NoPinsNoticeProps): ReactNode {
       title="No one’s out right now"
       text="Pups show up here while they Wag. Find a few more friends!"
     >
-      <Button label="Play Flip Pup" variant="secondary" onPress={() => router.push('/flip-pup')} />
+      <Button label="Play Flip Pup" variant="secondary" onPress={openFlipPup} />
     </Notice>
   );
 }

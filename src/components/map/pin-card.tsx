@@ -14,9 +14,7 @@ import { formatPinDetails, isPinApproximate } from '@/data/pins';
 import { formatDuration, formatRelativeTime } from '@/data/time';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
-import { openChat } from '@/lib/open-chat';
-import { openDogProfile } from '@/lib/open-dog-profile';
-import { openReport } from '@/lib/open-report';
+import { openChat, openDogProfile, openReport } from '@/lib/navigation';
 
 export function PinCard({ pin, onClose }: { pin: Pin; onClose: () => void }): ReactNode {
   const { colors, shadows } = useTheme();

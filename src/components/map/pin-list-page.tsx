@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OpenChatButton } from '@/components/chat/open-chat-button';
 import { HomeAreaOffer } from '@/components/map/home-area-offer';
 import { NoPinsNotice } from '@/components/map/no-pins-notice';
 import { SharingBanner } from '@/components/map/sharing-banner';
@@ -17,7 +18,7 @@ import { spacing } from '@/constants/theme';
 import { formatPinDetails } from '@/data/pins';
 import type { MapData } from '@/hooks/use-map-data';
 import { useWagPhase } from '@/hooks/use-wag';
-import { openChat } from '@/lib/open-chat';
+import { loadNextPage } from '@/lib/pagination';
 
 type PinListPageProps = {
   data: MapData;
@@ -53,7 +54,7 @@ export function PinListPage({ data, card, onSelectDog, onShowMap }: PinListPageP
         contentContainerStyle={{ ...padding, paddingBottom: footerHeight }}
         // Rows change places as the dogs move, and the scroll position must not follow one.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={
           <View style={styles.header}>
             <SharingBanner />
@@ -73,14 +74,7 @@ export function PinListPage({ data, card, onSelectDog, onShowMap }: PinListPageP
                 .filter(Boolean)
                 .join('\n')}
               onPress={() => onSelectDog(pin.dog.id)}
-              trailing={
-                <IconButton
-                  variant="tinted"
-                  icon="chatbubble-outline"
-                  label={`Message ${pin.dog.name}`}
-                  onPress={() => openChat(pin.dog.id)}
-                />
-              }
+              trailing={<OpenChatButton dog={pin.dog} />}
             />
           </GroupCell>
         )}

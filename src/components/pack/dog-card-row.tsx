@@ -4,7 +4,7 @@ import type { DogCard } from '@/api/types.gen';
 import { DogRow } from '@/components/ui/dog-row';
 import { formatRoughDistance } from '@/data/distance';
 import { formatBreed } from '@/data/dog-subtitle';
-import { openDogProfile } from '@/lib/open-dog-profile';
+import { openDogProfile } from '@/lib/navigation';
 
 type DogCardRowProps = {
   dog: DogCard;

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { PackMember } from '@/api/types.gen';
 import { PackRow } from '@/components/pack/pack-row';
 import { PackShortcuts } from '@/components/pack/pack-shortcuts';
-import { Banner } from '@/components/ui/banner';
 import { GroupCell } from '@/components/ui/group-cell';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
 import { buildPackListItems, formatMemberSubtitle, type PackListItem } from '@/data/pack-list';
 import { useIsLive } from '@/hooks/use-is-live';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useLivePins } from '@/hooks/use-pins';
 
 type PackListProps = { members: PackMember[]; onBlock: (member: PackMember) => void };
@@ -61,11 +60,10 @@ export function PackList({ members, onBlock }: PackListProps): ReactNode {
 }
 
 function PackListHeader(): ReactNode {
-  const isOnline = useIsOnline();
   return (
     <View style={styles.header}>
       <PackShortcuts />
-      {!isOnline && <Banner tone="offline" message="You’re offline, so we can’t tell who’s out." />}
+      <OfflineBanner message="You’re offline, so we can’t tell who’s out." />
     </View>
   );
 }

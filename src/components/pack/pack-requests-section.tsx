@@ -7,9 +7,10 @@ import { DogRow } from '@/components/ui/dog-row';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { spacing } from '@/constants/theme';
 import { formatDogSubtitle } from '@/data/dog-subtitle';
+import { formatLoadedCount } from '@/data/text';
 import { usePackActions } from '@/hooks/use-pack-actions';
 import { usePackRequests } from '@/hooks/use-pack-requests';
-import { openDogProfile } from '@/lib/open-dog-profile';
+import { openDogProfile } from '@/lib/navigation';
 
 /** More would push the conversations far down the screen. */
 const COLLAPSED_ROW_COUNT = 3;
@@ -36,7 +37,9 @@ export function PackRequestsSection(): ReactNode {
 
   return (
     <View style={isLocked && styles.locked}>
-      <SettingsGroup title={`Pack requests · ${requests.length}${query.hasNextPage ? '+' : ''}`}>
+      <SettingsGroup
+        title={`Pack requests · ${formatLoadedCount(requests.length, query.hasNextPage)}`}
+      >
         {visibleRequests.map(({ id, dog }) => (
           <View key={id}>
             <DogRow

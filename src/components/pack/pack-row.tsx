@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { PackMember } from '@/api/types.gen';
+import { OpenChatButton } from '@/components/chat/open-chat-button';
 import { AppText } from '@/components/ui/app-text';
 import { DogRow } from '@/components/ui/dog-row';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/lib/haptics';
-import { openChat } from '@/lib/open-chat';
-import { openDogProfile } from '@/lib/open-dog-profile';
+import { openDogProfile } from '@/lib/navigation';
 
 type PackRowProps = {
   member: PackMember;
@@ -77,14 +76,7 @@ export function PackRow({
         onPress={() => !isSwiped && openDogProfile(member.id)}
         accessibilityActions={[{ name: 'block', label: 'Block' }]}
         onAccessibilityAction={onBlock}
-        trailing={
-          <IconButton
-            variant="tinted"
-            icon="chatbubble-outline"
-            label={`Message ${member.name}`}
-            onPress={() => openChat(member.id)}
-          />
-        }
+        trailing={<OpenChatButton dog={member} />}
       />
     </Swipeable>
   );

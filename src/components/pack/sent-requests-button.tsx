@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { formatLoadedCount } from '@/data/text';
 import { usePackRequests } from '@/hooks/use-pack-requests';
 
 /** Renders nothing while no sent request awaits an answer. */
@@ -12,7 +13,7 @@ export function SentRequestsButton(): ReactNode {
     <Button
       compact
       variant="secondary"
-      label={`Sent requests · ${requests.length}${hasNextPage ? '+' : ''}`}
+      label={`Sent requests · ${formatLoadedCount(requests.length, hasNextPage)}`}
       onPress={() => router.navigate('/sent-requests')}
     />
   );

@@ -8,13 +8,14 @@ import { PostTile } from '@/components/posts/post-tile';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { radii, spacing } from '@/constants/theme';
 import { useMyDog } from '@/hooks/use-me';
 import { useDogPosts } from '@/hooks/use-posts';
+import { loadNextPage } from '@/lib/pagination';
 
 type DogPostsListProps = Pick<ScrollViewProps, 'onScroll'> & {
   dogId: string;
@@ -49,7 +50,7 @@ export function DogPostsList({ dogId, header, onScroll }: DogPostsListProps): Re
         query.data ? <EmptyGrid /> : <QueryFallback query={query} skeleton={<GridSkeleton />} />
       }
       ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(query)}
       onScroll={onScroll}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: gridPadding, paddingBottom }}

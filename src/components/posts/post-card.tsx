@@ -14,7 +14,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { formatRelativeTime } from '@/data/time';
 import { useMyDog } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
-import { openDogProfile } from '@/lib/open-dog-profile';
+import { openDogProfile } from '@/lib/navigation';
 import { getPostKey, type ListedPost } from '@/store/post-outbox';
 
 const AVATAR_SIZE = 40;

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextField } from '@/components/ui/text-field';
 import { sizes, spacing } from '@/constants/theme';
 import { buildCaption, canSuggestHashtag, MAX_CAPTION_LENGTH } from '@/data/caption';
-import { validateMaxLength } from '@/data/dog-validation';
+import { validateMaxLength } from '@/data/text';
 import { useContainer } from '@/hooks/use-container';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useMyDog } from '@/hooks/use-me';

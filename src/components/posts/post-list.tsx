@@ -7,11 +7,12 @@ import { PostCard, PostCardSkeleton } from '@/components/posts/post-card';
 import { PostMenu } from '@/components/posts/post-menu';
 import { StalePostsBanner } from '@/components/posts/stale-posts-banner';
 import { PhotoViewer } from '@/components/ui/photo-viewer';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
 import type { PostsQuery } from '@/hooks/use-posts';
 import { useTheme } from '@/hooks/use-theme';
+import { loadNextPage } from '@/lib/pagination';
 import { getPostKey, type ListedPost } from '@/store/post-outbox';
 
 type PostListProps = {
@@ -78,7 +79,7 @@ export function PostList({
             <View>{query.hasNextPage ? <NextPageFooter query={query} /> : footer}</View>
           ) : null
         }
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={2}
         refreshControl={
           <RefreshControl

@@ -4,8 +4,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { type MenuAction, MenuSheet } from '@/components/ui/menu-sheet';
 import { useMyDog } from '@/hooks/use-me';
 import { useDeletePost } from '@/hooks/use-posts';
-import { openChat } from '@/lib/open-chat';
-import { openReport } from '@/lib/open-report';
+import { openChat, openReport } from '@/lib/navigation';
 import type { ListedPost } from '@/store/post-outbox';
 
 type PostMenuProps = {

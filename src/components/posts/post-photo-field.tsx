@@ -3,11 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Mascot } from '@/components/mascot/mascot';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Photo } from '@/components/ui/photo';
+import { PhotoSourceButtons } from '@/components/ui/photo-source-buttons';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { usePickPhoto } from '@/hooks/use-pick-photo';
@@ -15,11 +14,6 @@ import { useTheme } from '@/hooks/use-theme';
 import type { LocalPhoto, PhotoSource } from '@/lib/services';
 
 const MIN_PREVIEW_HEIGHT_RATIO = 0.28;
-
-const SOURCE_BUTTONS: { source: PhotoSource; label: string; icon: IconName }[] = [
-  { source: 'camera', label: 'Camera', icon: 'camera-outline' },
-  { source: 'gallery', label: 'Gallery', icon: 'images-outline' },
-];
 
 type PostPhotoFieldProps = {
   photo: LocalPhoto | null;
@@ -65,18 +59,11 @@ export function PostPhotoField({ photo, error, onChange }: PostPhotoFieldProps):
         )}
       </View>
       <View style={styles.buttons}>
-        {SOURCE_BUTTONS.map(({ source, label, icon }) => (
-          <Button
-            key={source}
-            compact
-            variant="secondary"
-            icon={icon}
-            label={label}
-            busy={busySource === source}
-            onPress={() => replacePhoto(source)}
-            style={styles.button}
-          />
-        ))}
+        <PhotoSourceButtons
+          busySource={busySource}
+          onPress={replacePhoto}
+          buttonStyle={styles.button}
+        />
       </View>
     </Field>
   );

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { formatLoadedCount } from '@/data/text';
 import { useBlockedDogs } from '@/hooks/use-blocks';
 import { useMe } from '@/hooks/use-me';
+import { openHomeArea } from '@/lib/navigation';
 
-function formatBlockedCount(count: number, hasMore: boolean): string {
-  return count === 0 ? 'No one is blocked' : `${count}${hasMore ? '+' : ''} blocked`;
+function formatBlockedCount(count: number, hasNextPage: boolean): string {
+  return count === 0 ? 'No one is blocked' : `${formatLoadedCount(count, hasNextPage)} blocked`;
 }
 
 export function PrivacySettings(): ReactNode {
@@ -24,7 +26,7 @@ export function PrivacySettings(): ReactNode {
             ? 'Decides who’s nearby while you nap'
             : 'To see nearby pups and get their alerts'
         }
-        onPress={() => router.push('/home-area')}
+        onPress={openHomeArea}
       />
       <SettingsRow
         icon="ban"

@@ -13,7 +13,6 @@ type CommonProps<Value> = {
   /** Keeps `label` for screen readers only. */
   hideLabel?: boolean;
   options: readonly ChipOption<Value>[];
-  error?: string;
   /** Lays the chips out in an even grid, for options that would leave one alone on a row. */
   twoColumns?: boolean;
   threeColumns?: boolean;
@@ -62,7 +61,6 @@ function ChipList<Value>({
   label,
   hideLabel = false,
   options,
-  error,
   twoColumns = false,
   threeColumns = false,
   chipRole,
@@ -70,7 +68,7 @@ function ChipList<Value>({
   onPress,
 }: ChipListProps<Value>): ReactNode {
   return (
-    <Field label={hideLabel ? undefined : label} error={error}>
+    <Field label={hideLabel ? undefined : label}>
       <View
         role={chipRole === 'radio' ? 'radiogroup' : 'group'}
         aria-label={label}

@@ -3,20 +3,17 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { DiscardGuard } from '@/hooks/use-discard-guard';
 
-type DiscardSheetProps = { guard: DiscardGuard; title?: string; onDiscard?: () => void };
+type DiscardSheetProps = { guard: DiscardGuard; title?: string };
 
 export function DiscardSheet({
   guard,
   title = 'Discard your changes?',
-  onDiscard,
 }: DiscardSheetProps): ReactNode {
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   // The screen is removed only after its modal has gone, which iOS requires.
   function handleClosed(): void {
-    if (!isConfirmed) return;
-    onDiscard?.();
-    guard.resumeNavigation();
+    if (isConfirmed) guard.resumeNavigation();
   }
 
   return (

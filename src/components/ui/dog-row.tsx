@@ -6,10 +6,7 @@ import { Avatar, type AvatarDog } from '@/components/ui/avatar';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { type ColorToken, spacing } from '@/constants/theme';
 
-type DogRowProps = Pick<
-  TouchableProps,
-  'aria-label' | 'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'
-> & {
+type DogRowProps = Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   dog: AvatarDog;
   subtitle?: string;
   /** Emphasises the subtitle in this colour. */
@@ -18,8 +15,6 @@ type DogRowProps = Pick<
   footnote?: string;
   isWagging?: boolean;
   onPress?: () => void;
-  /** Static content at the end of the pressable area, such as a time or a badge. */
-  detail?: ReactNode;
   /** Controls beside the pressable area: a screen reader cannot reach nested ones. */
   trailing?: ReactNode;
 };
@@ -31,7 +26,6 @@ export function DogRow({
   footnote,
   isWagging,
   onPress,
-  detail,
   trailing,
   ...touchableProps
 }: DogRowProps): ReactNode {
@@ -57,7 +51,6 @@ export function DogRow({
           </AppText>
         ) : null}
       </View>
-      {detail}
     </>
   );
 

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { GroupCell } from '@/components/ui/group-cell';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
+import { loadNextPage } from '@/lib/pagination';
 
 type GroupedListProps<Item> = {
   query: UseInfiniteQueryResult<Item[]>;
@@ -51,7 +52,7 @@ export function GroupedList<Item extends { id: string }>({
         ) : null
       }
       ListFooterComponent={query.hasNextPage ? null : footer}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

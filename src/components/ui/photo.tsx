@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 type PhotoProps = Pick<
   ImageProps,
-  'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'onLoadEnd' | 'onError'
+  'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'onLoadEnd'
 > & {
   /** A photo URL from the API, or a local file's URI. */
   url: string;

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '@/components/ui/use-content-padding';
@@ -11,18 +11,13 @@ const ERROR_CLEARANCE = spacing.xxl;
 /** Room below the focused input for a submit button that scrolls with it. */
 const BUTTON_CLEARANCE = sizes.control + spacing.xl;
 
-type ScrollContentProps = Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> & {
+type ScrollContentProps = {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-export function ScrollContent({
-  footer,
-  contentContainerStyle,
-  refreshControl,
-  children,
-}: ScrollContentProps): ReactNode {
+export function ScrollContent({ footer, children }: ScrollContentProps): ReactNode {
   const { colors } = useTheme();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -36,13 +31,7 @@ export function ScrollContent({
       <KeyboardAwareScrollView
         bottomOffset={submitClearance + ERROR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[
-          styles.content,
-          padding,
-          hasFooter && styles.contentAboveFooter,
-          contentContainerStyle,
-        ]}
+        contentContainerStyle={[styles.content, padding, hasFooter && styles.contentAboveFooter]}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -14,6 +14,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const PULSE_DURATION_MS = 1400;
+const ROW_COUNT = 4;
 
 type SkeletonProps = {
   width?: DimensionValue;
@@ -41,11 +42,11 @@ export function Skeleton({ width, height, radius = radii.sm, style }: SkeletonPr
 }
 
 /** Has the shape of a bordered group of `DogRow`s. */
-export function SkeletonRows({ count = 4 }: { count?: number }): ReactNode {
+export function SkeletonRows(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading">
-      {Array.from({ length: count }, (_, index) => (
-        <GroupCell key={index} isFirst={index === 0} isLast={index === count - 1}>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
+        <GroupCell key={index} isFirst={index === 0} isLast={index === ROW_COUNT - 1}>
           <View style={styles.row}>
             <Skeleton width={48} height={48} radius={radii.pill} />
             <View style={styles.lines}>

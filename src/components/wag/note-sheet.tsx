@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_WAG_NOTE_LENGTH } from '@/data/active-wag';
-import { validateMaxLength } from '@/data/dog-validation';
+import { validateMaxLength } from '@/data/text';
 import { useActiveWag, useUpdateWag, useWagSheet } from '@/hooks/use-wag';
 
 export function NoteSheet(): ReactNode {

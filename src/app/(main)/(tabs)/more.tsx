@@ -12,6 +12,7 @@ import { TabPage } from '@/components/ui/tab-page';
 import { useBadges } from '@/hooks/use-badges';
 import { useMyDog } from '@/hooks/use-me';
 import { APP_VERSION } from '@/lib/app-version';
+import { openDogProfile } from '@/lib/navigation';
 
 export default function MoreScreen(): ReactNode {
   const dog = useMyDog();
@@ -31,7 +32,7 @@ export default function MoreScreen(): ReactNode {
             icon="paw"
             label="My dog"
             subtitle="Your profile and posts"
-            onPress={() => router.push(`/dog/${dog.id}`)}
+            onPress={() => openDogProfile(dog.id)}
           />
           <SettingsRow
             icon="chatbox-ellipses"

@@ -5,11 +5,11 @@ import { BlockSheet } from '@/components/blocks/block-sheet';
 import { EmptyPack } from '@/components/pack/empty-pack';
 import { PackList } from '@/components/pack/pack-list';
 import { PackShortcuts } from '@/components/pack/pack-shortcuts';
-import { QueryFallback } from '@/components/ui/query-content';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TabPage } from '@/components/ui/tab-page';
 import { WagSwitch } from '@/components/wag/wag-switch';
-import { formatCount } from '@/data/time';
+import { formatCount } from '@/data/text';
 import { usePack } from '@/hooks/use-pack';
 
 export default function PackScreen(): ReactNode {

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PostList } from '@/components/posts/post-list';
-import { navigateBack } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackPage } from '@/components/ui/stack-page';
 import { useDogPosts } from '@/hooks/use-posts';
+import { navigateBack } from '@/lib/navigation';
 
 /** The post that was tapped in a profile's grid, followed by that dog's older posts. */
 export default function DogPostsScreen(): ReactNode {

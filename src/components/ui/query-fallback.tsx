@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorMessage } from '@/lib/error-messages';
@@ -29,23 +28,4 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
     return <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />;
   }
   return skeleton ?? <SkeletonRows />;
-}
-
-type QueryContentProps<Data> = QueryFallbackProps & {
-  query: { data: Data | undefined };
-  children: (data: Data) => ReactNode;
-};
-
-/** The body of a page. Cached data is shown also while offline and after a failed refetch. */
-export function QueryContent<Data>({
-  query,
-  skeleton,
-  children,
-}: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  return (
-    <ScrollContent>
-      <QueryFallback query={query} skeleton={skeleton} />
-    </ScrollContent>
-  );
 }
