@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { formPack, generateEmail, startWagging } from './support/accounts';
 import { createApi } from './support/api';
+import { followAppLink } from './support/app-link';
 import { expect, test } from './support/fixtures';
 import { readNewestMail } from './support/mail';
 
@@ -32,8 +33,7 @@ test('the mailed link signs a new address up', async ({ page }) => {
   const [link] = (await readNewestMail(email)).match(/http\S+/) ?? [''];
 
   await page.goto(link);
-  const appLink = await page.getByRole('link', { name: 'Open Wagalong' }).getAttribute('href');
-  await page.goto(String(appLink).replace('wagalong://', '/'));
+  await followAppLink(page);
   await page.getByRole('button', { name: 'Continue' }).click();
 
   await expect(page).toHaveURL('/create-dog');

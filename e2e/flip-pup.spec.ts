@@ -4,7 +4,7 @@ import type { Choice } from '@/data/swipe';
 
 import { queryRows } from './support/database';
 import { expect, test } from './support/fixtures';
-import { offsetPosition } from './support/neighbourhood';
+import { offsetPosition } from './support/neighborhood';
 
 const END_TITLE = 'No more pups nearby.';
 const SENT_REQUESTS_PATH = '/pack-requests?direction=outgoing&limit=50';
@@ -46,11 +46,11 @@ for (const [inputName, decideCard] of Object.entries({
 })) {
   test(`acceptance check 8: by ${inputName}, a skip and an add end the deck with a pending request`, async ({
     createOwner,
-    neighbourhood,
+    neighborhood,
   }) => {
     const owner = await createOwner();
     await createOwner({ dogName: 'Scout' });
-    await createOwner({ dogName: 'Luna', position: offsetPosition(neighbourhood, { northKm: 3 }) });
+    await createOwner({ dogName: 'Luna', position: offsetPosition(neighborhood, { northKm: 3 }) });
     const { page } = await owner.openApp('/flip-pup');
 
     await expect(getTopCard(page)).toContainText('Scout');

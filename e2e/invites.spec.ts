@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { generateEmail, PASSWORD } from './support/accounts';
+import { followAppLink } from './support/app-link';
 import { type App, expect, test } from './support/fixtures';
 import { getPackMember } from './support/pack';
 
@@ -10,12 +9,6 @@ async function shareInvite({ page, device }: App) {
   await expect.poll(device.getShares).toHaveLength(1);
   const [message] = await device.getShares();
   return message.slice(message.indexOf('http'));
-}
-
-/** A browser cannot open the app's scheme, so this opens the same route in the preview. */
-async function followAppLink(page: Page) {
-  const appLink = await page.getByRole('link', { name: 'Open Wagalong' }).getAttribute('href');
-  await page.goto(String(appLink).replace('wagalong://', '/'));
 }
 
 test('a shared invite leads through sign-up and an approval to both Packs', async ({

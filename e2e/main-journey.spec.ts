@@ -1,16 +1,17 @@
 import { expect, test } from './support/fixtures';
-import { offsetPosition } from './support/neighbourhood';
+import { offsetPosition } from './support/neighborhood';
+import { getPackMember } from './support/pack';
 import { signUpWithDog } from './support/sign-up';
 import { getWagSwitch, switchToFirstWag } from './support/wag';
 
 test('two new owners find each other, form a Pack and see each other Wagging', async ({
   page: biscuitPage,
   browser,
-  neighbourhood,
+  neighborhood,
   prepareContext,
 }) => {
   const scoutContext = await browser.newContext();
-  const position = offsetPosition(neighbourhood, { northKm: 1 });
+  const position = offsetPosition(neighborhood, { northKm: 1 });
   await prepareContext(scoutContext, { device: { position } });
   const scoutPage = await scoutContext.newPage();
   const biscuitPin = scoutPage.getByTestId('map').getByRole('button', { name: 'Biscuit, Wagging' });
@@ -31,7 +32,7 @@ test('two new owners find each other, form a Pack and see each other Wagging', a
     await scoutPage.getByRole('tab', { name: 'Messages' }).click();
     await scoutPage.getByRole('button', { name: 'Accept' }).click();
     await biscuitPage.getByRole('tab', { name: 'Pack' }).click();
-    await expect(biscuitPage.getByRole('button', { name: 'Message Scout' })).toBeVisible();
+    await expect(getPackMember(biscuitPage, 'Scout')).toBeVisible();
   });
 
   await test.step('Biscuit appears on Scout’s Map on WAG', async () => {

@@ -1,6 +1,6 @@
 import { formPack, startWagging } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { offsetPosition } from './support/neighbourhood';
+import { offsetPosition } from './support/neighborhood';
 import { getWagSwitch, switchToFirstWag } from './support/wag';
 
 const EMPTY_MAP_TITLE = 'No one’s out right now';
@@ -8,10 +8,10 @@ const SCOUT_PIN = { name: 'Scout, Wagging' };
 
 test('acceptance check 3: a stranger 1 km away does not see a dog on Pack only', async ({
   createOwner,
-  neighbourhood,
+  neighborhood,
 }) => {
   const scout = await createOwner({ dogName: 'Scout', settings: { visibility: 'pack' } });
-  const stranger = await createOwner({ position: offsetPosition(neighbourhood, { northKm: 1 }) });
+  const stranger = await createOwner({ position: offsetPosition(neighborhood, { northKm: 1 }) });
   await startWagging(scout);
 
   const { page } = await stranger.openApp();
@@ -23,10 +23,10 @@ test('acceptance check 3: a stranger 1 km away does not see a dog on Pack only',
 
 test('acceptance check 4: All nearby puts the dog on a stranger’s open Map', async ({
   createOwner,
-  neighbourhood,
+  neighborhood,
 }) => {
   const scout = await createOwner({ dogName: 'Scout', settings: { visibility: 'pack' } });
-  const stranger = await createOwner({ position: offsetPosition(neighbourhood, { northKm: 1 }) });
+  const stranger = await createOwner({ position: offsetPosition(neighborhood, { northKm: 1 }) });
   const { page: scoutPage } = await scout.openApp('/', {
     device: { foregroundPermission: 'granted' },
   });

@@ -1,7 +1,7 @@
 import { type Account, formPack } from './support/accounts';
 import { queryRows } from './support/database';
 import { expect, test } from './support/fixtures';
-import { offsetPosition } from './support/neighbourhood';
+import { offsetPosition } from './support/neighborhood';
 import { getWagSwitch, switchToFirstWag } from './support/wag';
 
 function readStoredStatus({ dog }: Account) {

@@ -45,6 +45,6 @@ export function createContainer(services: Services): Container {
     notificationOffer: createNotificationOffer(core),
   };
   watchWagAlerts(core);
-  void core.session.restore();
+  void core.session.restoreSession();
   return container;
 }

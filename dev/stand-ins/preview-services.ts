@@ -11,8 +11,6 @@ const DEVICE_STATE_KEY = 'preview.device';
 
 export interface PreviewOptions {
   apiUrl?: string;
-  /** False simulates an Android build without a Google Maps key. */
-  hasMap?: boolean;
   /** Applies to the first load. After a reload the device keeps its state, as a phone does. */
   device?: Partial<DeviceSettings>;
 }
@@ -55,7 +53,7 @@ export function createPreviewServices(options: PreviewOptions = {}): {
         options.apiUrl || process.env.EXPO_PUBLIC_API_URL || `http://${location.hostname}:8000`,
       secureStorage,
       photos: createBrowserPhotos(device),
-      MapView: options.hasMap === false ? null : TownMap,
+      MapView: TownMap,
       DatePicker: BrowserDatePicker,
     },
   };

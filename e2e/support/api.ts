@@ -23,7 +23,6 @@ export function createApi(token?: string) {
     post: (path: string, body?: object) => sendRequest('POST', path, body),
     put: (path: string, body?: object) => sendRequest('PUT', path, body),
     patch: (path: string, body?: object) => sendRequest('PATCH', path, body),
-    delete: (path: string) => sendRequest('DELETE', path),
     /** Resolves to the photo's relative URL. */
     async uploadPhoto(photo = generatePhoto()): Promise<string> {
       const form = new FormData();
@@ -35,5 +34,3 @@ export function createApi(token?: string) {
     },
   };
 }
-
-export type Api = ReturnType<typeof createApi>;

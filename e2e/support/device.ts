@@ -3,7 +3,6 @@ import type { BrowserContext, Page } from '@playwright/test';
 import type { Coordinates } from '@/data/position';
 
 import { API_URL } from './environment';
-import type { DeviceSettings } from '../../dev/stand-ins/device-state';
 import type { PreviewOptions } from '../../dev/stand-ins/preview-services';
 
 /** The API address is set at run time, because Metro caches an inlined EXPO_PUBLIC_API_URL. */
@@ -23,10 +22,6 @@ export function createDeviceHandle(page: Page) {
     getNotifications: () => page.evaluate(() => window.wagalongDevice.getState().notifications),
     getShares: () => page.evaluate(() => window.wagalongDevice.getState().shares),
     isTracking: () => page.evaluate(() => window.wagalongDevice.isTracking()),
-    updateSettings: (settings: Partial<DeviceSettings>) =>
-      page.evaluate((value) => window.wagalongDevice.updateSettings(value), settings),
-    setPosition: (position: Coordinates) =>
-      page.evaluate((value) => window.wagalongDevice.setPosition(value), position),
     setBackgroundPosition: (position: Coordinates) =>
       page.evaluate((value) => window.wagalongDevice.setBackgroundPosition(value), position),
     tapNotification: (index?: number) =>

@@ -5,7 +5,7 @@ import type { Coordinates } from '@/data/position';
 import { type Account, type AccountOptions, createAccount } from './accounts';
 import { configurePreview, createDeviceHandle, type DeviceHandle } from './device';
 import { PREVIEW_URL } from './environment';
-import { allocateNeighbourhood } from './neighbourhood';
+import { allocateNeighborhood } from './neighborhood';
 import type { PreviewOptions } from '../../dev/stand-ins/preview-services';
 
 export interface App {
@@ -21,7 +21,7 @@ export interface Owner extends Account {
 
 interface Fixtures {
   /** The default position of this test's owners, far from those of every other test. */
-  neighbourhood: Coordinates;
+  neighborhood: Coordinates;
   /** The simulated phone of the built-in `page`, which starts signed out. */
   device: DeviceHandle;
   createOwner(options?: Partial<AccountOptions>): Promise<Owner>;
@@ -38,7 +38,7 @@ function createSignedInStorage(token: string) {
 }
 
 export const test = base.extend<Fixtures>({
-  neighbourhood: ({}, provide) => provide(allocateNeighbourhood()),
+  neighborhood: ({}, provide) => provide(allocateNeighborhood()),
 
   prepareContext: async ({}, provide) => {
     const pageErrors: Error[] = [];
@@ -49,14 +49,14 @@ export const test = base.extend<Fixtures>({
     expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
 
-  context: async ({ context, neighbourhood, prepareContext }, provide) => {
-    await prepareContext(context, { device: { position: neighbourhood } });
+  context: async ({ context, neighborhood, prepareContext }, provide) => {
+    await prepareContext(context, { device: { position: neighborhood } });
     await provide(context);
   },
 
   device: ({ page }, provide) => provide(createDeviceHandle(page)),
 
-  createOwner: async ({ browser, neighbourhood, prepareContext }, provide) => {
+  createOwner: async ({ browser, neighborhood, prepareContext }, provide) => {
     const contexts: BrowserContext[] = [];
 
     async function openApp({ token, position }: Account, path = '/', options: PreviewOptions = {}) {
@@ -71,7 +71,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (options) => {
       const account = await createAccount({
         dogName: 'Biscuit',
-        position: neighbourhood,
+        position: neighborhood,
         ...options,
       });
       return { ...account, openApp: (...parameters) => openApp(account, ...parameters) };

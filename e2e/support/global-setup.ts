@@ -1,5 +1,5 @@
 import { executeSql } from './database';
 
-export default function createNeighbourhoodSequence() {
-  executeSql('CREATE SEQUENCE IF NOT EXISTS e2e_neighbourhood_index');
+export default function createNeighborhoodSequence() {
+  executeSql('CREATE SEQUENCE IF NOT EXISTS e2e_neighborhood_index');
 }

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { AppProviders } from '@/components/navigation/app-providers';
-import { RootNavigator } from '@/components/navigation/root-navigator';
+import { SessionNavigator } from '@/components/navigation/session-navigator';
 import { CenteredPage } from '@/components/ui/centered-page';
 import { ErrorState } from '@/components/ui/error-state';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -26,7 +26,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <StatusBar style="auto" />
-      <RootNavigator />
+      <SessionNavigator />
       <ToastHost />
     </AppProviders>
   );

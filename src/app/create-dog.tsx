@@ -6,7 +6,7 @@ import { TabPage } from '@/components/ui/tab-page';
 import { useContainer } from '@/hooks/use-container';
 import { useDogForm } from '@/hooks/use-dog-form';
 
-/** Once the account has a dog, the root navigator replaces this screen with Home. */
+/** Once the account has a dog, `SessionNavigator` replaces this screen with Home. */
 export default function CreateDogScreen(): ReactNode {
   const { session } = useContainer();
   const { form, submitForm } = useDogForm(null);

@@ -1,9 +1,9 @@
 import { WagUpdateInputSchema } from '@/api/schemas.gen';
 import type { WagStatusView } from '@/api/types.gen';
-import { formatDuration } from '@/data/time';
+import { formatDuration, MINUTE_MS } from '@/data/time';
 
 /** The server switches to NAP after this long without a location upload. */
-export const WAG_EXPIRY_MS = 30 * 60_000;
+export const WAG_EXPIRY_MS = 30 * MINUTE_MS;
 export const MAX_WAG_NOTE_LENGTH = WagUpdateInputSchema.properties.note.anyOf[0].maxLength;
 
 /** Saved on the phone, so it has no position. Times are epoch milliseconds on the phone's clock. */

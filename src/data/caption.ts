@@ -8,7 +8,7 @@ const HASHTAG_PATTERN = /(#[A-Za-z0-9_]+)/;
 const LONG_CAPTION_LENGTH = 200;
 const LONG_CAPTION_LINE_COUNT = 4;
 
-export interface CaptionSegment {
+interface CaptionSegment {
   text: string;
   /** The tag as the server stores it: lowercase, without "#". Null for plain text. */
   hashtag: string | null;

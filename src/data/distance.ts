@@ -4,7 +4,7 @@ export function formatRoughDistance(distanceKm: number): string {
 }
 
 /** For example "600 m away" or "1.4 km away". */
-export function formatDistance(distanceM: number): string {
+export function formatExactDistance(distanceM: number): string {
   const roundedM = Math.max(10, Math.round(distanceM / 10) * 10);
   if (roundedM < 1000) return `${roundedM} m away`;
   const distanceKm = Math.round(distanceM / 100) / 10;

@@ -22,7 +22,7 @@ export const TEMPERAMENT_LABELS: Record<Temperament, string> = {
 };
 
 /** The server derives a dog's `age_group`: under 1 year, 1 to under 8, and 8 or more. */
-export const AGE_GROUP_LABELS: Record<AgeGroup, string> = {
+const AGE_GROUP_LABELS: Record<AgeGroup, string> = {
   puppy: 'Puppy',
   adult: 'Adult',
   senior: 'Senior',

@@ -1,5 +1,5 @@
 import type { PackMember, Pin } from '@/api/types.gen';
-import { formatDistance } from '@/data/distance';
+import { formatExactDistance } from '@/data/distance';
 
 export type PackListItem =
   | { type: 'heading'; key: string; title: string }
@@ -39,5 +39,5 @@ export function buildPackListItems(members: PackMember[], isLive: boolean): Pack
 export function formatMemberSubtitle(member: PackMember, pins: Pin[]): string | undefined {
   if (!member.is_wagging) return member.breed ?? undefined;
   const distanceM = pins.find((pin) => pin.dog.id === member.id)?.distance_m ?? null;
-  return distanceM === null ? 'Wagging' : `Wagging · ${formatDistance(distanceM)}`;
+  return distanceM === null ? 'Wagging' : `Wagging · ${formatExactDistance(distanceM)}`;
 }

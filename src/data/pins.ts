@@ -1,5 +1,5 @@
 import type { Pin } from '@/api/types.gen';
-import { formatDistance } from '@/data/distance';
+import { formatExactDistance } from '@/data/distance';
 import { calculateDistanceM, type Coordinates } from '@/data/position';
 
 const MAX_FRAMED_PIN_COUNT = 6;
@@ -35,5 +35,7 @@ export function isPinApproximate(pin: Pin): boolean {
 
 /** For example "Border Collie · 600 m away". */
 export function formatPinDetails({ dog, distance_m: distanceM }: Pin): string {
-  return [dog.breed, distanceM !== null && formatDistance(distanceM)].filter(Boolean).join(' · ');
+  return [dog.breed, distanceM !== null && formatExactDistance(distanceM)]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,6 +1,6 @@
 import { formatCount } from '@/data/text';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** For example "1 h 40 min", and at least "1 min". */
@@ -36,7 +36,7 @@ export function countCalendarDays(start: Date, end: Date): number {
 }
 
 /** For example "14 May 2024". */
-export function formatDate(date: Date): string {
+export function formatLongDate(date: Date): string {
   return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
@@ -57,5 +57,5 @@ export function formatRelativeTime(timestamp: string, now: Date): string {
   if (days === 1) return 'Yesterday';
   if (days < 7) return `${days} days ago`;
   if (days < 35) return `${formatCount(Math.floor(days / 7), 'week')} ago`;
-  return formatDate(date);
+  return formatLongDate(date);
 }

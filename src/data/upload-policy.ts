@@ -1,8 +1,9 @@
 import { calculateDistanceM, type Coordinates, type LocationFix } from '@/data/position';
+import { MINUTE_MS } from '@/data/time';
 
 export const UPLOAD_INTERVAL_MS = 60_000;
 const UPLOAD_DISTANCE_M = 50;
-const MAX_FIX_AGE_MS = 2 * 60_000;
+const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
 export interface Upload {
   position: Coordinates;

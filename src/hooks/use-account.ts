@@ -23,7 +23,7 @@ export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => deleteAccount(),
     onSuccess: async () => {
-      await session.end();
+      await session.endSession();
       showToast({ message: 'Your account has been deleted.' });
     },
   });

@@ -55,7 +55,7 @@ export function useDeletePost(): UseMutationResult<void, Error, ListedPost> {
     mutationFn: async (post) => {
       if (!post.outboxEntry) await deletePublishedPost(post.id);
       // A published post is still queued if the response to it was lost.
-      postOutbox.discard(post.client_id);
+      postOutbox.removeEntry(post.client_id);
     },
     onSuccess: (_result, post) => {
       queryClient.setQueriesData(

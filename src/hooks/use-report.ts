@@ -29,7 +29,7 @@ export function useReportSubmission(target: ReportTarget): ReportSubmission {
 
   const delivery = useMutation({
     mutationFn: ({ reason, draft }: { reason: ReportReason; draft: FeedbackDraft }) =>
-      feedbackOutbox.enqueue(
+      feedbackOutbox.enqueueEntry(
         {
           body: buildReportBody(reason, draft.text),
           topic: 'safety',

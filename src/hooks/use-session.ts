@@ -12,6 +12,6 @@ export function useSessionStatus(): SessionState['status'] {
 /** On resume, retries a keychain read that failed and a logout that was not delivered. */
 export function useSessionRecovery(): void {
   const { session } = useContainer();
-  useEffect(() => subscribeToResume(session.restore), [session]);
+  useEffect(() => subscribeToResume(session.restoreSession), [session]);
   useEffect(() => subscribeToResume(session.sendPendingLogouts), [session]);
 }

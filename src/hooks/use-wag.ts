@@ -35,11 +35,15 @@ export function useUpdateWag(): UseMutationResult<void, Error, WagUpdateInput> {
   return useMutation({ mutationFn: (changes) => wag.sendUpdate(changes) });
 }
 
-export function useWagSheet(name: WagSheetName): { isOpen: boolean; open(): void; close(): void } {
+export function useWagSheet(name: WagSheetName): {
+  isOpen: boolean;
+  openSheet(): void;
+  closeSheet(): void;
+} {
   const { liveStore } = useContainer().wag;
   return {
     isOpen: useStore(liveStore, (state) => state.openSheet === name),
-    open: () => liveStore.setState({ openSheet: name }),
-    close: () => liveStore.setState({ openSheet: null }),
+    openSheet: () => liveStore.setState({ openSheet: name }),
+    closeSheet: () => liveStore.setState({ openSheet: null }),
   };
 }

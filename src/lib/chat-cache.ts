@@ -69,7 +69,7 @@ export function cacheMessage(queryClient: QueryClient, message: MessageView): vo
   );
 }
 
-/** Every cached page is saved to disk and refetched when the thread opens. */
+/** Keeps only the newest page, because opening a thread refetches every cached page. */
 export function dropOlderPages(queryClient: QueryClient, conversationId: string | null): void {
   queryClient.setQueryData<Pages<MessageView>>(
     getMessagesKey(conversationId),

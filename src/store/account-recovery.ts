@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { Core } from '@/store/core';
 
-export type RecoveryPrompt = 'new-password' | 'account-reset';
+type RecoveryPrompt = 'new-password' | 'account-reset';
 
 interface AccountRecoveryState {
   /** The last sign-in mail was requested in order to set a password. */

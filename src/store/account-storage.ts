@@ -12,14 +12,14 @@ export interface AccountStorage {
    */
   createStore<State extends object>(name: string, initialState: State): StoreApi<State>;
   restoreStores(): Promise<void>;
-  clear(): Promise<void>;
+  clearData(): Promise<void>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
 
 export function createAccountStorage(hasSession: () => boolean): AccountStorage {
-  const stores: { restore(): Promise<void> | void; reset(): void }[] = [];
+  const stores: { restoreState(): Promise<void> | void; resetState(): void }[] = [];
 
   const accountStorage: AccountStorage = {
     createStore(name, initialState) {
@@ -28,16 +28,16 @@ export function createAccountStorage(hasSession: () => boolean): AccountStorage 
         persist(() => initialState, { name, storage, skipHydration: true }),
       );
       stores.push({
-        restore: store.persist.rehydrate,
-        reset: () => store.setState(initialState, true),
+        restoreState: store.persist.rehydrate,
+        resetState: () => store.setState(initialState, true),
       });
       return store;
     },
     async restoreStores() {
-      await Promise.all(stores.map((store) => store.restore()));
+      await Promise.all(stores.map((store) => store.restoreState()));
     },
-    async clear() {
-      stores.forEach((store) => store.reset());
+    async clearData() {
+      stores.forEach((store) => store.resetState());
       const keys = await AsyncStorage.getAllKeys();
       const accountKeys = keys.filter((key) => key.startsWith(KEY_PREFIX));
       await Promise.all(accountKeys.map((key) => AsyncStorage.removeItem(key)));

@@ -34,7 +34,7 @@ export function createCore(services: Services): Core {
   }
 
   function handleUnauthorized(): void {
-    void session.end();
+    void session.endSession();
     showToast({ message: ERROR_MESSAGES.invalid_token });
   }
 
@@ -49,7 +49,7 @@ export function createCore(services: Services): Core {
   function clearAccountData(): Promise<unknown> {
     queryClient.clear();
     return Promise.allSettled([
-      accountStorage.clear(),
+      accountStorage.clearData(),
       photos.clearPhotos(),
       notifications.clearNotifications(),
     ]);

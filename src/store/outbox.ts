@@ -26,7 +26,7 @@ export interface OutboxEntry<Payload> {
   /** The URL of `photo`, once it is uploaded. */
   photoUrl: string | null;
   createdAt: string;
-  /** A `pending` entry is retried automatically, a `refused` one only by `retry`. */
+  /** A `pending` entry is retried automatically, a `refused` one only by `retryEntry`. */
   status: 'pending' | 'refused';
   /** Why the last attempt failed. */
   errorCode: AppErrorCode | null;
@@ -38,10 +38,10 @@ export interface Outbox<Payload> {
   /** The upload in flight. It is separate from `store` so that progress is not written to disk. */
   uploadStore: StoreApi<UploadState>;
   /** Resolves after the first attempt: to null when delivered, else to the queued entry. */
-  enqueue(payload: Payload, photo?: LocalPhoto | null): Promise<OutboxEntry<Payload> | null>;
-  retry(clientId: string): void;
+  enqueueEntry(payload: Payload, photo?: LocalPhoto | null): Promise<OutboxEntry<Payload> | null>;
+  retryEntry(clientId: string): void;
   /** Removes the entry and deletes its local photo. */
-  discard(clientId: string): void;
+  removeEntry(clientId: string): void;
 }
 
 /** A persisted queue that delivers in order. `send` rejects with an `ApiError` on failure. */
@@ -106,8 +106,8 @@ export function createOutbox<Payload>(
   }
 
   function findNextEntry(): Entry | undefined {
-    const isSignedIn = session.store.getState().status === 'signed-in';
-    if (!isSignedIn || !onlineManager.isOnline() || retryTimer !== undefined) return undefined;
+    if (!session.isSignedIn() || !onlineManager.isOnline() || retryTimer !== undefined)
+      return undefined;
     return store.getState().entries.find((entry) => entry.status === 'pending');
   }
 
@@ -147,7 +147,7 @@ export function createOutbox<Payload>(
   return {
     store,
     uploadStore,
-    async enqueue(payload, photo = null) {
+    async enqueueEntry(payload, photo = null) {
       const entry: Entry = {
         clientId: randomUUID(),
         payload,
@@ -161,10 +161,10 @@ export function createOutbox<Payload>(
       await flushEntries();
       return findEntry(entry.clientId);
     },
-    retry(clientId) {
+    retryEntry(clientId) {
       updateEntry(clientId, { status: 'pending', errorCode: null });
       void flushEntries();
     },
-    discard: removeEntry,
+    removeEntry,
   };
 }

@@ -11,14 +11,15 @@ export type SessionState =
 
 export interface Session {
   store: StoreApi<SessionState>;
+  isSignedIn(): boolean;
   /** Loads the saved session and the account's data. Idempotent; retries after `unreadable`. */
-  restore(): Promise<void>;
+  restoreSession(): Promise<void>;
   /** Starts the session of `token`, after signing out of the current one. */
   signIn(token: string): Promise<void>;
   /** Ends the session on the phone now, and on the server as soon as it is reachable. */
   signOut(): Promise<void>;
   /** Ends, on the phone alone, a session that the server has already ended. */
-  end(): Promise<void>;
+  endSession(): Promise<void>;
   setSuspended(isSuspended: boolean): void;
   sendPendingLogouts(): Promise<void>;
   /** Runs `start` whenever the status becomes `signed-in`, and its cleanup when that ends. */
@@ -43,12 +44,12 @@ export function createSession(options: SessionOptions): Session {
     const token = await tokenStorage.readSessionToken();
     void sendPendingLogouts();
     // Also completes a sign-out that was interrupted by the process being killed.
-    if (token === null) return end();
+    if (token === null) return endSession();
     await restoreAccountData();
     store.setState({ status: 'signed-in', token });
   }
 
-  function restore(): Promise<void> {
+  function restoreSession(): Promise<void> {
     restoration ??= loadSavedSession().catch(() => {
       restoration = null;
       store.setState({ status: 'unreadable', token: null });
@@ -56,7 +57,7 @@ export function createSession(options: SessionOptions): Session {
     return restoration;
   }
 
-  async function end(): Promise<void> {
+  async function endSession(): Promise<void> {
     store.setState({ status: 'signed-out', token: null });
     cleanup = Promise.allSettled([tokenStorage.removeSessionToken(), clearAccountData()]);
     await cleanup;
@@ -65,7 +66,7 @@ export function createSession(options: SessionOptions): Session {
   async function signOut(): Promise<void> {
     const { token } = store.getState();
     if (token === null) return;
-    await Promise.all([tokenStorage.addLogoutToken(token), end()]);
+    await Promise.all([tokenStorage.addLogoutToken(token), endSession()]);
     void sendPendingLogouts();
   }
 
@@ -94,10 +95,11 @@ export function createSession(options: SessionOptions): Session {
 
   return {
     store,
-    restore,
+    isSignedIn: () => store.getState().status === 'signed-in',
+    restoreSession,
     signIn,
     signOut,
-    end,
+    endSession,
     setSuspended,
     sendPendingLogouts,
     runWhileSignedIn,

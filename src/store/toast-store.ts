@@ -2,12 +2,12 @@ import { create } from 'zustand';
 
 import type { SystemService } from '@/lib/services';
 
-export type ToastOptions = {
+type ToastOptions = {
   message: string;
   action?: { label: string; onPress: () => void };
 };
 
-export type Toast = ToastOptions & { id: number };
+type Toast = ToastOptions & { id: number };
 
 type ToastState = { toast: Toast | null; modalHostCount: number };
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { DeviceSettings } from '../../dev/stand-ins/device-state';
 import { createFakeServices } from '../fakes/services';
-import { setForeground } from '../support/environment';
+import { flushUpdates, setForeground } from '../support/environment';
 import { buildDog, buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 const OFFER_TITLE = 'Know when your Pack is out';
 const SETTINGS_WARNING = /^Phone notifications are off/;

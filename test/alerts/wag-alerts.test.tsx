@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
-import { renderMap } from '../map/map-helpers';
-import { createDeferred, setForeground } from '../support/environment';
+import { renderMap } from '../map/helpers';
+import { createDeferred, flushUpdates, setForeground } from '../support/environment';
 import { buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 function buildAlert(dogId: string, sentAt = 1000) {
   const route = `/map?dogId=${dogId}&sentAt=${sentAt}`;

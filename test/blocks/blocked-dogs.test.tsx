@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { flushUpdates } from '../support/environment';
 import { buildDog, buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 const rex = buildDog({ name: 'Rex' });
 const responses = { 'GET /blocks': buildPage([rex]), 'DELETE /blocks/{id}': {} };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Badges, ConversationView } from '@/api/types.gen';
+import type { ConversationView } from '@/api/types.gen';
 
 import {
   buildReceivedMessage,
@@ -10,7 +10,7 @@ import {
 } from './helpers';
 import { HttpFailure } from '../fakes/api';
 import { createDeferred, setOnline } from '../support/environment';
-import { buildPackRequest, buildPage } from '../support/factories';
+import { buildBadges, buildPackRequest, buildPage } from '../support/factories';
 import { pressButton, renderApp } from '../support/render-app';
 
 function renderList(overrides: Partial<ConversationView> = {}) {
@@ -19,10 +19,6 @@ function renderList(overrides: Partial<ConversationView> = {}) {
     ...overrides,
   });
   return renderApp('/messages', { responses: { 'GET /conversations': buildPage([conversation]) } });
-}
-
-function buildBadges(overrides: Partial<Badges>): Badges {
-  return { pack_request_count: 0, unread_message_count: 0, unread_reply_count: 0, ...overrides };
 }
 
 test('a row gives the dog, its state, the unread count, the last message and its time', async () => {

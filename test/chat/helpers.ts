@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ConversationView, MessageError, MessageView } from '@/api/types.gen';
 
 import type { FakeSocket } from '../fakes/socket';
-import type { EnvironmentOptions } from '../support/environment';
+import { type EnvironmentOptions, flushUpdates } from '../support/environment';
 import { buildConversation, buildDog, buildMessage, buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 export const SCOUT = buildDog({ id: 'scout', name: 'Scout' });
 export const CONVERSATION_ID = 'with-scout';

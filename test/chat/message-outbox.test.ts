@@ -23,7 +23,7 @@ async function startOutbox() {
   await app.socket.acceptConnection();
 
   async function enqueueTexts(...texts: string[]) {
-    texts.forEach((text) => void app.subject.enqueue({ receiver: SCOUT, text }));
+    texts.forEach((text) => void app.subject.enqueueEntry({ receiver: SCOUT, text }));
     await advanceTime();
   }
 
@@ -79,7 +79,7 @@ test('a reconnect resends the unacknowledged message without waiting for the tim
 test('a photo and a text survive a restart and go out in order', async () => {
   const { subject, socket, enqueueTexts, restartCore } = await startOutbox();
   await setOnline(false);
-  await subject.enqueue({ receiver: SCOUT, text: null }, PHOTO);
+  await subject.enqueueEntry({ receiver: SCOUT, text: null }, PHOTO);
   await enqueueTexts('Look!');
 
   await restartCore();

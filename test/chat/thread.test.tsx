@@ -8,10 +8,10 @@ import {
   SCOUT,
 } from './helpers';
 import { type FakeRequest, HttpFailure } from '../fakes/api';
-import { createDeferred, setForeground, setOnline } from '../support/environment';
+import { createDeferred, flushUpdates, setForeground, setOnline } from '../support/environment';
 import { buildPage } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { pressButton } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 const GREETING = buildReceivedMessage('Hello!');
 const OLDER_PAGE = buildPage([buildReceivedMessage('Nice to meet you')]);
@@ -164,7 +164,6 @@ test('Report opens a report about the conversation', async () => {
   await renderChat([GREETING]);
   await pressButton('More options');
   await closeSheetWithButton('Report');
-  await flushUpdates();
   expect(screen).toHaveSearchParams(
     expect.objectContaining({ dogId: 'scout', subject: 'conversation' }),
   );

@@ -10,7 +10,7 @@ import { createEnvironment, replaceRunningCore, SESSION_TOKEN } from '../support
 async function renderImageSource(url: string) {
   const container = createContainer((await createEnvironment()).services);
   replaceRunningCore(container);
-  await container.session.restore();
+  await container.session.restoreSession();
   return renderHook(() => useImageSource(url, 'small'), {
     wrapper: ({ children }) => <ContainerContext value={container}>{children}</ContainerContext>,
   }).result.current;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import type { EnvironmentOptions } from '../support/environment';
+import { type EnvironmentOptions, flushUpdates } from '../support/environment';
 import { buildPage, buildPost } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 const SIGN_IN_LINK = 'wagalong://sign-in-code?email=sam%2Bdog%40example.com&code=12345678';
 const INVITE_LINK = 'wagalong://invite/ABCD2345';

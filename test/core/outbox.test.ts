@@ -27,15 +27,15 @@ async function startOutbox(options?: EnvironmentOptions) {
 
 test('a delivered entry leaves the outbox', async () => {
   const { outbox, getSentPayloads } = await startOutbox();
-  expect(await outbox.enqueue('first')).toBeNull();
+  expect(await outbox.enqueueEntry('first')).toBeNull();
   expect(getSentPayloads()).toEqual(['first']);
   expect(outbox.store.getState().entries).toEqual([]);
 });
 
 test('entries added offline are sent once each, in order, on reconnecting', async () => {
   const { outbox, socket, getSentPayloads } = await startOutbox({ isOnline: false });
-  await outbox.enqueue('first');
-  await outbox.enqueue('second');
+  await outbox.enqueueEntry('first');
+  await outbox.enqueueEntry('second');
   expect(getSentPayloads()).toEqual([]);
 
   await setOnline(true);
@@ -46,15 +46,15 @@ test('entries added offline are sent once each, in order, on reconnecting', asyn
 test('an entry waits for the one in flight', async () => {
   const { outbox, send, getSentPayloads } = await startOutbox();
   send.mockReturnValueOnce(createDeferred().promise);
-  void outbox.enqueue('first');
-  void outbox.enqueue('second');
+  void outbox.enqueueEntry('first');
+  void outbox.enqueueEntry('second');
   await advanceTime();
   expect(getSentPayloads()).toEqual(['first']);
 });
 
 test('an entry keeps its client id across a restart', async () => {
   const { outbox, send, restartCore } = await startOutbox({ isOnline: false });
-  const entry = await outbox.enqueue('first');
+  const entry = await outbox.enqueueEntry('first');
   await restartCore();
   await setOnline(true);
   expect(send.mock.calls).toMatchObject([[{ clientId: entry?.clientId }]]);
@@ -63,8 +63,8 @@ test('an entry keeps its client id across a restart', async () => {
 test('a transient failure is retried before the next entry is sent', async () => {
   const { outbox, send, getSentPayloads } = await startOutbox({ isOnline: false });
   send.mockRejectedValueOnce(new ApiError('unreachable'));
-  await outbox.enqueue('first');
-  await outbox.enqueue('second');
+  await outbox.enqueueEntry('first');
+  await outbox.enqueueEntry('second');
   await setOnline(true);
   await advanceTime(1000);
   expect(getSentPayloads()).toEqual(['first', 'first', 'second']);
@@ -75,7 +75,7 @@ test('a 429 is retried after its Retry-After', async () => {
   send.mockRejectedValueOnce(
     new ApiError('too_many_messages', { status: 429, retryAfterSeconds: 45 }),
   );
-  await outbox.enqueue('first');
+  await outbox.enqueueEntry('first');
   await advanceTime(44_000);
   expect(send).toHaveBeenCalledTimes(1);
   await advanceTime(1000);
@@ -85,8 +85,8 @@ test('a 429 is retried after its Retry-After', async () => {
 test('a refused entry keeps its code and does not hold up the next', async () => {
   const { outbox, send } = await startOutbox();
   send.mockRejectedValueOnce(REFUSAL);
-  await outbox.enqueue('first');
-  await outbox.enqueue('second');
+  await outbox.enqueueEntry('first');
+  await outbox.enqueueEntry('second');
   expect(outbox.store.getState().entries).toMatchObject([
     { payload: 'first', status: 'refused', errorCode: 'conversation_read_only' },
   ]);
@@ -95,15 +95,15 @@ test('a refused entry keeps its code and does not hold up the next', async () =>
 test('retry sends a refused entry again', async () => {
   const { outbox, send, getSentPayloads } = await startOutbox();
   send.mockRejectedValueOnce(REFUSAL);
-  await outbox.enqueue('first');
-  outbox.retry(outbox.store.getState().entries[0].clientId);
+  await outbox.enqueueEntry('first');
+  outbox.retryEntry(outbox.store.getState().entries[0].clientId);
   await advanceTime();
   expect(getSentPayloads()).toEqual(['first', 'first']);
 });
 
 test('the next account never sends the entries of the previous one', async () => {
   const { core, outbox, send } = await startOutbox({ isOnline: false });
-  await outbox.enqueue('first');
+  await outbox.enqueueEntry('first');
   await core.session.signIn('second-token');
   await setOnline(true);
   expect(send).not.toHaveBeenCalled();
@@ -113,7 +113,7 @@ describe('a photo', () => {
   test('is uploaded once although its entry is sent twice', async () => {
     const { api, outbox, send } = await startOutbox();
     send.mockRejectedValueOnce(new ApiError('unreachable'));
-    await outbox.enqueue('first', PHOTO);
+    await outbox.enqueueEntry('first', PHOTO);
     await advanceTime(1000);
     expect(api.getRequests('POST /media')).toHaveLength(1);
     expect(send.mock.calls[1][0].photoUrl).toBe(UPLOADED_PHOTO_URL);
@@ -122,8 +122,8 @@ describe('a photo', () => {
   test('is uploaded again when the server no longer has it', async () => {
     const { api, outbox, send } = await startOutbox();
     send.mockRejectedValueOnce(new ApiError('invalid_upload', { status: 422 }));
-    await outbox.enqueue('first', PHOTO);
-    outbox.retry(outbox.store.getState().entries[0].clientId);
+    await outbox.enqueueEntry('first', PHOTO);
+    outbox.retryEntry(outbox.store.getState().entries[0].clientId);
     await advanceTime();
     expect(api.getRequests('POST /media')).toHaveLength(2);
   });
@@ -134,14 +134,14 @@ describe('a photo', () => {
       return createDeferred().promise;
     }
     const { outbox } = await startOutbox({ responses: { 'POST /media': stallUpload } });
-    void outbox.enqueue('first', PHOTO);
+    void outbox.enqueueEntry('first', PHOTO);
     await advanceTime();
     expect(outbox.uploadStore.getState().fraction).toBe(0.4);
   });
 
   test('is deleted from the phone after delivery', async () => {
     const { outbox, services } = await startOutbox();
-    await outbox.enqueue('first', PHOTO);
+    await outbox.enqueueEntry('first', PHOTO);
     expect(services.storedPhotoUris.size).toBe(0);
   });
 
@@ -150,9 +150,9 @@ describe('a photo', () => {
     const { outbox, send, services } = await startOutbox({
       responses: { 'POST /media': upload.promise },
     });
-    void outbox.enqueue('first', PHOTO);
+    void outbox.enqueueEntry('first', PHOTO);
     await advanceTime();
-    outbox.discard(outbox.store.getState().entries[0].clientId);
+    outbox.removeEntry(outbox.store.getState().entries[0].clientId);
     upload.resolve({ url: UPLOADED_PHOTO_URL });
     await advanceTime();
     expect(send).not.toHaveBeenCalled();

@@ -48,7 +48,7 @@ test('a keychain read error erases nothing', async () => {
   const { core, subject: restoredDraft } = await restartCore();
   expect(core.session.store.getState().status).toBe('unreadable');
 
-  await core.session.restore();
+  await core.session.restoreSession();
   expect(restoredDraft.getState().text).toBe('Park at 5?');
 });
 

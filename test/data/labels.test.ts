@@ -1,4 +1,4 @@
-import { formatDistance, formatRoughDistance } from '@/data/distance';
+import { formatExactDistance, formatRoughDistance } from '@/data/distance';
 import { formatAge } from '@/data/dog-labels';
 import { formatCalendarDate, formatRelativeTime, parseCalendarDate } from '@/data/time';
 
@@ -30,7 +30,7 @@ test.each([
   [9960, '10 km away'],
   [530_400, '530 km away'],
 ])('%i metres is "%s"', (distanceM, expected) => {
-  expect(formatDistance(distanceM)).toBe(expected);
+  expect(formatExactDistance(distanceM)).toBe(expected);
 });
 
 test.each([

@@ -2,11 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
-import { confirmDiscard } from '../support/discard';
 import { UPLOADED_PHOTO_URL } from '../support/environment';
 import { buildDog } from '../support/factories';
 import { pressButton, renderApp } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { closeSheetWithButton } from '../support/sheets';
 
 const NEW_ACCOUNT = { dog: null, home_area: null };
 
@@ -111,6 +110,6 @@ test('going back with changes leaves after Discard', async () => {
   await renderApp('/edit-dog');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Sir Biscuit');
   await pressButton('Back');
-  await confirmDiscard();
+  await closeSheetWithButton('Discard');
   expect(screen).toHavePathname('/');
 });

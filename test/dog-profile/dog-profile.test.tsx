@@ -6,8 +6,8 @@ import { ERROR_MESSAGES } from '@/lib/error-messages';
 import { HttpFailure } from '../fakes/api';
 import { createDeferred, setOnline } from '../support/environment';
 import { buildDog, MY_DOG_ID } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { pressButton, renderApp } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 const luna = buildDog({ name: 'Luna', breed: 'Siberian Husky', size: 'large' });
 
@@ -20,7 +20,6 @@ function renderProfile(overrides: Partial<DogProfile> = {}) {
 async function chooseMenuAction(label: string) {
   await pressButton('More options');
   await closeSheetWithButton(label);
-  await flushUpdates();
 }
 
 test('a profile shows the details of its dog', async () => {

@@ -8,7 +8,7 @@ import { pressButton, renderApp } from '../support/render-app';
 
 jest.mock('@/lib/app-version', () => ({ APP_VERSION: '1.2.3' }));
 
-function openFeedback() {
+function renderFeedback() {
   return renderApp('/feedback', { responses: createFeedbackResponses() });
 }
 
@@ -20,7 +20,7 @@ describe('the length rule', () => {
     ['9 emoji', '🐕'.repeat(9)],
     ['2001 characters', 'a'.repeat(2001)],
   ])('Send is disabled with %s', async (_description, text) => {
-    await openFeedback();
+    await renderFeedback();
 
     typeNote(text);
 
@@ -31,7 +31,7 @@ describe('the length rule', () => {
     ['10 characters', '1234567890'],
     ['2000 emoji', '🐕'.repeat(2000)],
   ])('Send is enabled with %s', async (_description, text) => {
-    await openFeedback();
+    await renderFeedback();
 
     typeNote(text);
 
@@ -39,7 +39,7 @@ describe('the length rule', () => {
   });
 
   test('a short note shows how many characters are missing', async () => {
-    await openFeedback();
+    await renderFeedback();
 
     typeNote('Hello');
 
@@ -47,7 +47,7 @@ describe('the length rule', () => {
   });
 
   test('a long note shows how many characters to remove', async () => {
-    await openFeedback();
+    await renderFeedback();
 
     typeNote('a'.repeat(2003));
 
@@ -57,7 +57,7 @@ describe('the length rule', () => {
 
 describe('sending', () => {
   test('the request adds the app version and platform, and nothing else', async () => {
-    const { api } = await openFeedback();
+    const { api } = await renderFeedback();
     typeNote(`  ${NOTE_TEXT}\n`);
     pressRadio('Idea');
 
@@ -74,13 +74,13 @@ describe('sending', () => {
   });
 
   test('the screen says what is added to a note', async () => {
-    await openFeedback();
+    await renderFeedback();
 
     expect(screen.getByText(/app version \(1\.2\.3\) and phone type/)).toBeOnTheScreen();
   });
 
   test('a delivered note shows the thank-you toast', async () => {
-    await openFeedback();
+    await renderFeedback();
     typeNote();
 
     await pressButton('Send');
@@ -89,7 +89,7 @@ describe('sending', () => {
   });
 
   test('a delivered note moves from the form to the list', async () => {
-    await openFeedback();
+    await renderFeedback();
     typeNote();
 
     await pressButton('Send');
@@ -100,7 +100,7 @@ describe('sending', () => {
   });
 
   test('pressing the selected topic clears it', async () => {
-    await openFeedback();
+    await renderFeedback();
     pressRadio('Idea');
 
     pressRadio('Idea');
@@ -109,7 +109,7 @@ describe('sending', () => {
   });
 
   test('a screenshot is uploaded and attached', async () => {
-    const { api } = await openFeedback();
+    const { api } = await renderFeedback();
     typeNote();
     await pressButton('Add screenshot');
 
@@ -119,7 +119,7 @@ describe('sending', () => {
   });
 
   test('removing a screenshot deletes its file', async () => {
-    const { services } = await openFeedback();
+    const { services } = await renderFeedback();
     await pressButton('Add screenshot');
 
     await pressButton('Remove screenshot');
@@ -130,7 +130,7 @@ describe('sending', () => {
 
 describe('the draft', () => {
   test('survives leaving the screen', async () => {
-    await openFeedback();
+    await renderFeedback();
     typeNote();
 
     await pressButton('Back');
@@ -140,7 +140,7 @@ describe('the draft', () => {
   });
 
   test('survives a restart with its topic and screenshot', async () => {
-    const { restartApp } = await openFeedback();
+    const { restartApp } = await renderFeedback();
     typeNote();
     pressRadio('Problem');
     await pressButton('Add screenshot');
@@ -153,7 +153,7 @@ describe('the draft', () => {
   });
 
   test('is erased by signing out', async () => {
-    const { container } = await openFeedback();
+    const { container } = await renderFeedback();
     typeNote();
 
     await act(container.session.signOut);

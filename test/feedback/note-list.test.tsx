@@ -8,21 +8,21 @@ import { setOnline } from '../support/environment';
 import { buildFeedback, buildPage } from '../support/factories';
 import { renderApp } from '../support/render-app';
 
-const MARK_READ = 'POST /feedback/{id}/read';
+const READ_ROUTE = 'POST /feedback/{id}/read';
 const REPLY = 'Thanks, it is fixed now.';
 
 function buildRepliedNote() {
   return buildFeedback({ status: 'replied', reply: REPLY, has_unread_reply: true });
 }
 
-function openNotes(notes: FeedbackView[]) {
+function renderNotes(notes: FeedbackView[]) {
   return renderApp('/feedback', {
-    responses: { 'GET /feedback': buildPage(notes), [MARK_READ]: {} },
+    responses: { 'GET /feedback': buildPage(notes), [READ_ROUTE]: {} },
   });
 }
 
 test('without notes the list says what will be there', async () => {
-  await openNotes([]);
+  await renderNotes([]);
 
   expect(screen.getByText('No notes yet')).toBeOnTheScreen();
 });
@@ -32,25 +32,25 @@ test.each([
   ['replied', 'Replied'],
   ['closed', 'Closed'],
 ] as const)('a %s note is labelled %s', async (status, label) => {
-  await openNotes([buildFeedback({ status })]);
+  await renderNotes([buildFeedback({ status })]);
 
   expect(screen.getByText(label)).toBeOnTheScreen();
 });
 
 test('a report names its subject', async () => {
-  await openNotes([buildFeedback({ report_subject: 'post', reported_dog_name: 'Rex' })]);
+  await renderNotes([buildFeedback({ report_subject: 'post', reported_dog_name: 'Rex' })]);
 
   expect(screen.getByText('Rex’s post')).toBeOnTheScreen();
 });
 
 test('a reply on screen is marked as read', async () => {
-  const { api } = await openNotes([buildRepliedNote()]);
+  const { api } = await renderNotes([buildRepliedNote()]);
 
-  expect(api.getRequests(MARK_READ)).not.toHaveLength(0);
+  expect(api.getRequests(READ_ROUTE)).not.toHaveLength(0);
 });
 
 test('replies are readable offline after a restart', async () => {
-  const { restartApp } = await openNotes([buildRepliedNote()]);
+  const { restartApp } = await renderNotes([buildRepliedNote()]);
   await setOnline(false);
 
   await restartApp();

@@ -6,11 +6,11 @@ import { queryKeys } from '@/lib/query-keys';
 
 import { createFeedbackResponses, getNoteInput, NOTE_TEXT, pressRadio, typeNote } from './helpers';
 import { type FakeResponses, HttpFailure, NETWORK_FAILURE } from '../fakes/api';
-import { advanceTime, createDeferred, setOnline } from '../support/environment';
+import { advanceTime, createDeferred, flushUpdates, setOnline } from '../support/environment';
 import { buildPage, buildPost } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
-const BLOCK = 'PUT /blocks/{id}';
+const BLOCK_ROUTE = 'PUT /blocks/{id}';
 const REX_PROFILE: ReportTarget = { dog: { id: 'rex', name: 'Rex' }, subject: 'profile' };
 
 async function navigateToReport(target = REX_PROFILE) {
@@ -20,7 +20,7 @@ async function navigateToReport(target = REX_PROFILE) {
 
 async function renderReport(target = REX_PROFILE, responses: FakeResponses = {}) {
   const app = await renderApp('/feedback', {
-    responses: { ...createFeedbackResponses(), [BLOCK]: {}, ...responses },
+    responses: { ...createFeedbackResponses(), [BLOCK_ROUTE]: {}, ...responses },
   });
   await navigateToReport(target);
   return app;
@@ -143,7 +143,7 @@ describe('Also block', () => {
 
     await sendReport();
 
-    expect(api.getRequests(BLOCK)).toHaveLength(0);
+    expect(api.getRequests(BLOCK_ROUTE)).toHaveLength(0);
   });
 
   test('is not offered for a blocked dog', async () => {
@@ -157,7 +157,7 @@ describe('Also block', () => {
 
     await sendReportWithBlock();
 
-    expect(api.getRequests(BLOCK)).toHaveLength(1);
+    expect(api.getRequests(BLOCK_ROUTE)).toHaveLength(1);
     expect(screen.getByText('Rex is blocked')).toBeOnTheScreen();
   });
 
@@ -173,12 +173,12 @@ describe('Also block', () => {
   });
 
   test('shows a failure until a retry succeeds', async () => {
-    const { api } = await renderReport(REX_PROFILE, { [BLOCK]: NETWORK_FAILURE });
+    const { api } = await renderReport(REX_PROFILE, { [BLOCK_ROUTE]: NETWORK_FAILURE });
     await sendReportWithBlock();
     await advanceTime(20_000);
     expect(screen.getByText('Rex isn’t blocked yet')).toBeOnTheScreen();
 
-    api.setResponse(BLOCK, {});
+    api.setResponse(BLOCK_ROUTE, {});
     await pressButton('Try blocking again');
 
     expect(screen.getByText('Rex is blocked')).toBeOnTheScreen();
@@ -187,7 +187,7 @@ describe('Also block', () => {
   test('shows a toast when it fails after the owner has left', async () => {
     await renderReport(REX_PROFILE, {
       'POST /feedback': createDeferred().promise,
-      [BLOCK]: NETWORK_FAILURE,
+      [BLOCK_ROUTE]: NETWORK_FAILURE,
     });
     await sendReportWithBlock();
 

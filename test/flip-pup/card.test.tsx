@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildDogs, luna, requester, scout } from './deck-fixtures';
-import { queryTopCard, renderFlipPup, tapCard } from './render-flip-pup';
+import { queryTopCard, renderFlipPup, tapCard } from './helpers';
+import { flushUpdates } from '../support/environment';
 import { buildDog } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { pressButton } from '../support/render-app';
 
 test('the front describes the dog to a screen reader', async () => {
   const birthDate = `${new Date().getFullYear() - 2}-01-01`;

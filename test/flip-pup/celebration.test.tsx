@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { acceptedRequest, requester, scout } from './deck-fixtures';
-import { queryTopCard, renderFlipPup } from './render-flip-pup';
+import { queryTopCard, renderFlipPup } from './helpers';
 import { pressButton } from '../support/render-app';
 
 beforeEach(async () => {

@@ -3,11 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { saveHomeArea } from '@/hooks/use-home-area';
 
 import { luna, scout } from './deck-fixtures';
-import { queryTopCard, renderFlipPup } from './render-flip-pup';
+import { queryTopCard, renderFlipPup } from './helpers';
 import { HttpFailure } from '../fakes/api';
-import { createDeferred, setOnline } from '../support/environment';
+import { createDeferred, flushUpdates, setOnline } from '../support/environment';
 import { buildPage } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { pressButton } from '../support/render-app';
 
 const END_TITLE = 'No more pups nearby.';
 

@@ -2,7 +2,6 @@ import type { DeckCard } from '@/api/types.gen';
 import { EMPTY_FILTERS } from '@/data/deck-filters';
 import { createKeyedQueue } from '@/lib/keyed-queue';
 import { createDeck, type Deck, selectCanUndo } from '@/store/deck';
-import { useToastStore } from '@/store/toast-store';
 
 import {
   acceptedRequest,
@@ -14,7 +13,7 @@ import {
   scout,
 } from './deck-fixtures';
 import { type FakeResponses, HttpFailure, NETWORK_FAILURE } from '../fakes/api';
-import { advanceTime, createDeferred } from '../support/environment';
+import { advanceTime, createDeferred, getToastMessage } from '../support/environment';
 import { buildPage } from '../support/factories';
 import { startCore } from '../support/start-core';
 
@@ -34,10 +33,6 @@ async function startDeck(responses: FakeResponses = {}, cards: DeckCard[] = [sco
 
 function getCardIds(deck: Deck) {
   return deck.store.getState().cards.map((card) => card.id);
-}
-
-function getToastMessage() {
-  return useToastStore.getState().toast?.message;
 }
 
 function skipCards(deck: Deck, count: number) {

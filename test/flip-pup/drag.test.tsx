@@ -12,8 +12,12 @@ import { playHaptic } from '@/lib/haptics';
 import { createDeck } from '@/store/deck';
 
 import { luna, scout } from './deck-fixtures';
-import { advanceTime, createEnvironment, replaceRunningCore } from '../support/environment';
-import { flushUpdates } from '../support/render-app';
+import {
+  advanceTime,
+  createEnvironment,
+  flushUpdates,
+  replaceRunningCore,
+} from '../support/environment';
 
 jest.mock('@/lib/haptics');
 

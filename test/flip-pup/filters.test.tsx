@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { luna, scout } from './deck-fixtures';
-import { queryTopCard, renderFlipPup } from './render-flip-pup';
+import { queryTopCard, renderFlipPup } from './helpers';
 import type { FakeRequest } from '../fakes/api';
 import { buildPage } from '../support/factories';
 import { pressButton } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { closeSheetWithButton } from '../support/sheets';
 
 /** Luna is a small, calm senior, and no dog is large. */
 function getFilteredPage({ query }: FakeRequest) {

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { scout } from './deck-fixtures';
-import { dragCard, queryTopCard, renderFlipPup } from './render-flip-pup';
+import { dragCard, queryTopCard, renderFlipPup } from './helpers';
 import { NETWORK_FAILURE } from '../fakes/api';
-import { advanceTime, createDeferred } from '../support/environment';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { advanceTime, createDeferred, flushUpdates } from '../support/environment';
+import { pressButton } from '../support/render-app';
 
 const ADD_ROUTE = 'POST /pack-requests';
 const SKIP_ROUTE = 'PUT /skips/{id}';

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { renderMap } from './map-helpers';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { renderMap } from './helpers';
+import { flushUpdates } from '../support/environment';
+import { pressButton } from '../support/render-app';
 
 async function pressBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));

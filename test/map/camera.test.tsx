@@ -1,4 +1,4 @@
-import { LUNA, renderMap, SCOUT, servePins } from './map-helpers';
+import { LUNA, renderMap, SCOUT, servePins } from './helpers';
 import { advanceTime } from '../support/environment';
 import { buildPin, HOME_AREA } from '../support/factories';
 import { pressButton } from '../support/render-app';

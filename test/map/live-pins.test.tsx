@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { LUNA, queryMarker, renderMap, SCOUT, servePins } from './map-helpers';
+import { LUNA, queryMarker, renderMap, SCOUT, servePins } from './helpers';
 import { NETWORK_FAILURE } from '../fakes/api';
-import { advanceTime, readStoredData, setForeground, setOnline } from '../support/environment';
+import {
+  advanceTime,
+  flushUpdates,
+  readStoredData,
+  setForeground,
+  setOnline,
+} from '../support/environment';
 import { buildPin } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { pressButton } from '../support/render-app';
 
 test.each(['wag:changed', 'pack:changed'] as const)('%s refreshes the pins', async (event) => {
   const { api, socket } = await renderMap();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderMap } from './map-helpers';
+import { renderMap } from './helpers';
 import { setOnline } from '../support/environment';
 import { pressButton } from '../support/render-app';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderMap, SCOUT } from './map-helpers';
+import { renderMap, SCOUT } from './helpers';
 import { createFakeServices, FAKE_POSITION } from '../fakes/services';
 import { readStoredData, setOnline } from '../support/environment';
 import { buildPin, buildWagStatus, HOME_AREA } from '../support/factories';

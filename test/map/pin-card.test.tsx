@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { LUNA, queryMarker, renderMap, SCOUT, servePins } from './map-helpers';
+import { LUNA, queryMarker, renderMap, SCOUT, servePins } from './helpers';
 import { HttpFailure } from '../fakes/api';
-import { advanceTime, createDeferred } from '../support/environment';
+import { advanceTime, createDeferred, flushUpdates } from '../support/environment';
 import { buildPage, buildPin } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { pressButton } from '../support/render-app';
 
 const SCOUT_ROUTE = '/map?dogId=scout';
 

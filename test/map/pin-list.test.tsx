@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { LUNA, renderMap, SCOUT, servePins } from './map-helpers';
+import { LUNA, renderMap, SCOUT, servePins } from './helpers';
 import { createFakeServices } from '../fakes/services';
 import { buildPin } from '../support/factories';
 import { pressButton } from '../support/render-app';

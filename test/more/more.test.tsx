@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../fakes/api';
 import { readStoredData, setOnline } from '../support/environment';
+import { buildBadges } from '../support/factories';
 import { pressButton, renderApp } from '../support/render-app';
 
 test('an unread reply marks the Feedback row', async () => {
-  const badges = { pack_request_count: 0, unread_message_count: 0, unread_reply_count: 1 };
+  const badges = buildBadges({ unread_reply_count: 1 });
   await renderApp('/more', { responses: { 'GET /me/badges': badges } });
   expect(screen.getByRole('button', { name: /^Feedback.*unread$/ })).toBeOnTheScreen();
 });
@@ -19,7 +20,7 @@ test('with nothing unsent, Sign out returns to Sign-in at once', async () => {
 test('Sign out warns about an unsent post', async () => {
   const { container } = await renderApp('/more');
   await setOnline(false);
-  await act(() => container.postOutbox.enqueue({ caption: 'Fun day' }));
+  await act(() => container.postOutbox.enqueueEntry({ caption: 'Fun day' }));
   await pressButton('Sign out');
   expect(screen.getByText(/hasn’t been sent yet: 1 post\./)).toBeOnTheScreen();
 });

@@ -26,11 +26,14 @@ test.each([
   expect(buildCaption(text, true)).toBe(expected);
 });
 
-test.each(['Fun day #so_pupular', '#So_Pupular, again'])('it is not doubled in "%s"', (text) => {
-  expect(buildCaption(text, true)).toBe(text);
-});
+test.each(['Fun day #so_pupular', '#So_Pupular, again'])(
+  'the suggested hashtag is not doubled in "%s"',
+  (text) => {
+    expect(buildCaption(text, true)).toBe(text);
+  },
+);
 
-test('it is appended while the caption stays within 500 code points', () => {
+test('the suggested hashtag is appended while the caption stays within 500 code points', () => {
   const text = '🐶'.repeat(500 - ' #so_pupular'.length);
 
   expect(buildCaption(text, true)).toBe(`${text} #so_pupular`);

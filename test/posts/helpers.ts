@@ -4,10 +4,10 @@ import { RefreshControl } from 'react-native';
 import type { PostView } from '@/api/types.gen';
 
 import type { FakeRequest } from '../fakes/api';
-import type { EnvironmentOptions } from '../support/environment';
+import { type EnvironmentOptions, flushUpdates } from '../support/environment';
 import { buildDog, buildPage, buildPost, MY_DOG_ID } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { pressButton, renderApp } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 export const EMPTY_FEED_MESSAGE = 'No posts yet – play Flip Pup to find friends.';
 

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillNewPost, publishPost, renderHome, typeCaption } from './helpers';
 import { createFakeServices } from '../fakes/services';
-import { confirmDiscard } from '../support/discard';
-import { UPLOADED_PHOTO_URL } from '../support/environment';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { flushUpdates, UPLOADED_PHOTO_URL } from '../support/environment';
+import { pressButton } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 test('Publish sends the photo and the caption with the suggested hashtag', async () => {
   const { api } = await renderHome();
@@ -113,7 +113,7 @@ test('Discard leaves the form and deletes its photo', async () => {
   await fillNewPost();
 
   await pressButton('Back');
-  await confirmDiscard();
+  await closeSheetWithButton('Discard');
 
   expect(screen).toHavePathname('/');
   expect(services.storedPhotoUris.size).toBe(0);

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildOwnPost, deleteOwnPost, EMPTY_FEED_MESSAGE, pressLink, renderHome } from './helpers';
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import { buildPage, buildPost } from '../support/factories';
-import { flushUpdates, pressButton } from '../support/render-app';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
+import { pressButton } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 test('the author opens their profile', async () => {
   const post = buildPost();
@@ -79,7 +79,6 @@ test('another dog’s post can be reported', async () => {
 
   await pressButton('Options for Scout’s post');
   await closeSheetWithButton('Report post');
-  await flushUpdates();
 
   expect(screen).toHavePathname('/feedback');
   expect(screen).toHaveSearchParams(expect.objectContaining({ subject: 'post', postId: post.id }));

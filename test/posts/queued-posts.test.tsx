@@ -8,8 +8,8 @@ import {
   renderHome,
 } from './helpers';
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
-import { createDeferred, setOnline } from '../support/environment';
-import { flushUpdates, pressButton } from '../support/render-app';
+import { createDeferred, flushUpdates, setOnline } from '../support/environment';
+import { pressButton } from '../support/render-app';
 
 /** The server stores the post, but the app learns of it only from the feed. */
 async function publishWithLostResponse() {

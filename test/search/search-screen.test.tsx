@@ -4,9 +4,9 @@ import type { DogSearchResult } from '@/api/types.gen';
 import { ERROR_MESSAGES } from '@/lib/error-messages';
 
 import { type FakeApi, HttpFailure } from '../fakes/api';
-import { advanceTime, createDeferred, setOnline } from '../support/environment';
+import { advanceTime, createDeferred, flushUpdates, setOnline } from '../support/environment';
 import { buildDog, buildPackRequest, buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 const bella = buildDog({ name: 'Bella', breed: 'Pug', distance_km: 4 });
 

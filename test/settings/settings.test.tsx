@@ -1,9 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
-import { createDeferred, setOnline } from '../support/environment';
+import { createDeferred, flushUpdates, setOnline } from '../support/environment';
 import { buildDog, buildMe, buildPage } from '../support/factories';
-import { flushUpdates, pressButton, renderApp } from '../support/render-app';
+import { pressButton, renderApp } from '../support/render-app';
 
 function getOption(groupName: string, optionName: string) {
   const group = within(screen.getByLabelText(groupName));

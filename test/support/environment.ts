@@ -5,9 +5,9 @@ import { act } from '@testing-library/react-native';
 import type { Me } from '@/api/types.gen';
 import { INSTALLATION_KEY, SESSION_TOKEN_KEY } from '@/lib/token-storage';
 import type { Core } from '@/store/core';
-import { dismissToast } from '@/store/toast-store';
+import { dismissToast, useToastStore } from '@/store/toast-store';
 
-import { buildMe, buildPage, buildWagStatus, MY_DOG_ID } from './factories';
+import { buildBadges, buildMe, buildPage, buildWagStatus, MY_DOG_ID } from './factories';
 import { type FakeResponses, installFakeApi } from '../fakes/api';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { installFakeSocket } from '../fakes/socket';
@@ -33,7 +33,7 @@ function createDefaultResponses(initialMe: Me): FakeResponses {
     'PUT /me/dog': ({ body }) => updateMe({ dog: { id: MY_DOG_ID, ...body } }).dog,
     'PUT /me/home-area': ({ body }) => updateMe({ home_area: body }),
     'DELETE /me/home-area': () => updateMe({ home_area: null }),
-    'GET /me/badges': { pack_request_count: 0, unread_message_count: 0, unread_reply_count: 0 },
+    'GET /me/badges': buildBadges(),
     'POST /auth/logout': {},
     'POST /media': { url: UPLOADED_PHOTO_URL, width: 1600, height: 1200 },
     'GET /wag': buildWagStatus(),
@@ -112,4 +112,16 @@ export function createDeferred() {
   let resolve: (value: object) => void = () => undefined;
   const promise = new Promise<object>((resolvePromise) => (resolve = resolvePromise));
   return { promise, resolve };
+}
+
+/** The longest chain of dependent updates: the session, the account, then a screen's queries. */
+const FLUSH_PASS_COUNT = 3;
+
+/** Completes the pending requests and the renders that follow from them. */
+export async function flushUpdates() {
+  for (let pass = 0; pass < FLUSH_PASS_COUNT; pass += 1) await advanceTime(1);
+}
+
+export function getToastMessage() {
+  return useToastStore.getState().toast?.message;
 }

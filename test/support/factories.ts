@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  Badges,
   ConversationView,
   DeckCard,
   DogProfile,
@@ -164,4 +165,8 @@ export function buildFeedback(overrides: Partial<FeedbackView> = {}): FeedbackVi
     created_at: new Date().toISOString(),
     ...overrides,
   };
+}
+
+export function buildBadges(overrides: Partial<Badges> = {}): Badges {
+  return { pack_request_count: 0, unread_message_count: 0, unread_reply_count: 0, ...overrides };
 }

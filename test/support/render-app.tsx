@@ -5,20 +5,12 @@ import { createContainer } from '@/container';
 import { ContainerContext } from '@/hooks/use-container';
 
 import {
-  advanceTime,
   createEnvironment,
   type EnvironmentOptions,
+  flushUpdates,
   readStoredData,
   replaceRunningCore,
 } from './environment';
-
-/** The longest chain of dependent updates: the session, the account, then a screen's queries. */
-const FLUSH_PASS_COUNT = 3;
-
-/** Completes the pending requests and the renders that follow from them. */
-export async function flushUpdates() {
-  for (let pass = 0; pass < FLUSH_PASS_COUNT; pass += 1) await advanceTime(1);
-}
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));

@@ -19,7 +19,7 @@ export async function startCore<Subject>(
     const core = createCore(environment.services);
     replaceRunningCore(core);
     const subject = createSubject(core);
-    await core.session.restore();
+    await core.session.restoreSession();
     await advanceTime();
     return { core, subject };
   }

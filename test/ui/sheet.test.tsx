@@ -5,7 +5,7 @@ import { Modal } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 
-import { closeSheetWithButton } from './sheet-helpers';
+import { closeSheetWithButton } from '../support/sheets';
 
 jest.useFakeTimers();
 

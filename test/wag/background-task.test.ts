@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@/data/time';
 import { createWagController } from '@/store/wag/controller';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, launchOnWag, moveNorth } from './support';
+import { buildFix, launchOnWag, moveNorth } from './helpers';
 import { createFakeServices } from '../fakes/services';
 import { advanceTime, setForeground } from '../support/environment';
 import { startCore } from '../support/start-core';

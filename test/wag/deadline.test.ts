@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@/data/time';
 import { DEADLINE_MESSAGES } from '@/store/wag/messages';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, getToastMessage, launchOnWag, moveNorth } from './support';
-import { advanceTime, setOnline } from '../support/environment';
+import { buildFix, launchOnWag, moveNorth } from './helpers';
+import { advanceTime, getToastMessage, setOnline } from '../support/environment';
 
 test('WAG ends after 2 hours by default', async () => {
   const { device } = await launchOnWag();

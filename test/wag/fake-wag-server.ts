@@ -1,9 +1,8 @@
 import type { WagStatusView } from '@/api/types.gen';
+import { MINUTE_MS } from '@/data/time';
 
 import { type FakeRequest, HttpFailure } from '../fakes/api';
 import { buildWagStatus } from '../support/factories';
-
-export const MINUTE_MS = 60_000;
 
 /** The `/wag` routes over one in-memory row. `clockSkewMs` is added to the phone's time. */
 export function createFakeWagServer(clockSkewMs = 0) {

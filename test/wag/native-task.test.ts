@@ -6,7 +6,7 @@ import { createContainer } from '@/container';
 import { createLocationService } from '@/device/location';
 import { defineLocationTask, LOCATION_TASK_NAME } from '@/device/location-task';
 
-import { launchOnNap, launchOnWag } from './support';
+import { launchOnNap, launchOnWag } from './helpers';
 import { createNativeLocation } from '../device/native-location';
 import type { FakeServices } from '../fakes/services';
 import { replaceRunningCore } from '../support/environment';

@@ -1,5 +1,6 @@
-import { MINUTE_MS } from './fake-wag-server';
-import { launchOnNap, launchOnWag } from './support';
+import { MINUTE_MS } from '@/data/time';
+
+import { launchOnNap, launchOnWag } from './helpers';
 import { advanceTime, setForeground } from '../support/environment';
 
 test('a restart resumes the WAG that this phone started', async () => {

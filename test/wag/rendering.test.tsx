@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 
 import * as avatarModule from '@/components/ui/avatar';
 
-import { moveNorth, renderHomeOnWag } from './support';
+import { moveNorth, renderHomeOnWag } from './helpers';
+import { flushUpdates } from '../support/environment';
 import { buildConversation, buildDog, buildPage, buildPin, buildPost } from '../support/factories';
-import { flushUpdates } from '../support/render-app';
 
 test('an uploaded fix re-renders no row of any list', async () => {
   // Every list row contains an avatar.

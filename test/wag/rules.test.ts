@@ -1,9 +1,9 @@
 import { calculateDeadline, formatRemainingTime } from '@/data/active-wag';
 import { calculateDistanceM } from '@/data/position';
+import { MINUTE_MS } from '@/data/time';
 import { isUploadDue } from '@/data/upload-policy';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, moveNorth } from './support';
+import { buildFix, moveNorth } from './helpers';
 
 test.each([
   { elapsedMs: 59_999, distanceM: 0, expected: false },

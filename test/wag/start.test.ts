@@ -1,12 +1,12 @@
 import type { LocationFix } from '@/data/position';
+import { MINUTE_MS } from '@/data/time';
 import { ERROR_MESSAGES } from '@/lib/error-messages';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, getToastMessage, launchOnNap, launchOnWag } from './support';
+import { buildFix, launchOnNap, launchOnWag } from './helpers';
 import { type FakeRequest, NETWORK_FAILURE } from '../fakes/api';
 import { FAKE_POSITION, type FakeServices } from '../fakes/services';
-import { advanceTime, createDeferred, setOnline } from '../support/environment';
+import { advanceTime, createDeferred, getToastMessage, setOnline } from '../support/environment';
 
 /** Keeps the next request for a fix pending until the returned function is called. */
 function delayFix({ location }: FakeServices) {

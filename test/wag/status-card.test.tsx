@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/data/time';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { pressSwitch, renderHome, renderHomeOnWag, selectSheetButton } from './support';
+import { pressSwitch, renderHome, renderHomeOnWag } from './helpers';
 import { NETWORK_FAILURE } from '../fakes/api';
 import { advanceTime, setOnline } from '../support/environment';
 import { pressButton } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 async function saveNote(note: string) {
   await pressButton('Add a note');
@@ -36,7 +37,7 @@ test.each([
   await renderHomeOnWag();
   await pressButton('Change timer');
 
-  await selectSheetButton(option);
+  await closeSheetWithButton(option);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@/data/time';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, getToastMessage, launchOnWag, moveNorth } from './support';
+import { buildFix, launchOnWag, moveNorth } from './helpers';
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
-import { advanceTime, setOnline } from '../support/environment';
+import { advanceTime, getToastMessage, setOnline } from '../support/environment';
 
 test('NAP stops the GPS before the server responds', async () => {
   const { wag, device, delayResponse } = await launchOnWag();
@@ -148,7 +148,7 @@ test('signing out offline stops the GPS', async () => {
 test('ending the session of a deleted account stops the GPS', async () => {
   const { core, device } = await launchOnWag();
 
-  await core.session.end();
+  await core.session.endSession();
 
   expect(device.isTracking()).toBe(false);
 });

@@ -4,15 +4,10 @@ import { router } from 'expo-router';
 
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import {
-  getSwitch,
-  getToastMessage,
-  pressSwitch,
-  renderHome,
-  renderHomeOnWag,
-  selectSheetButton,
-} from './support';
+import { getSwitch, pressSwitch, renderHome, renderHomeOnWag } from './helpers';
+import { getToastMessage } from '../support/environment';
 import { pressButton } from '../support/render-app';
+import { closeSheetWithButton } from '../support/sheets';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -44,7 +39,7 @@ describe('the first WAG', () => {
     const { device } = await renderHome();
     await pressSwitch();
 
-    await selectSheetButton('Not now');
+    await closeSheetWithButton('Not now');
 
     expect(getSwitch()).not.toBeChecked();
     expect(device.getState().permissionPrompts).not.toContain('foreground');
@@ -53,7 +48,7 @@ describe('the first WAG', () => {
   test('a denied permission offers the system settings', async () => {
     const { device } = await renderHome({ foregroundAnswer: 'denied' });
     await pressSwitch();
-    await selectSheetButton('Continue');
+    await closeSheetWithButton('Continue');
 
     await pressButton('Open settings');
 
@@ -63,9 +58,9 @@ describe('the first WAG', () => {
   test('accepting the offer of "always" starts the background task', async () => {
     const { device } = await renderHome();
     await pressSwitch();
-    await selectSheetButton('Continue');
+    await closeSheetWithButton('Continue');
 
-    await selectSheetButton('Allow in the background');
+    await closeSheetWithButton('Allow in the background');
 
     expect(device.getState().isBackgroundTracking).toBe(true);
   });
@@ -73,9 +68,9 @@ describe('the first WAG', () => {
   test('declining the offer of "always" stays on WAG, and says what that means', async () => {
     await renderHome();
     await pressSwitch();
-    await selectSheetButton('Continue');
+    await closeSheetWithButton('Continue');
 
-    await selectSheetButton('Only while the app is open');
+    await closeSheetWithButton('Only while the app is open');
 
     expect(getSwitch()).toBeChecked();
     expect(getToastMessage()).toBe(WAG_MESSAGES.foregroundOnly);
@@ -85,8 +80,8 @@ describe('the first WAG', () => {
 test('a later WAG shows no sheet', async () => {
   const { restartApp } = await renderHome();
   await pressSwitch();
-  await selectSheetButton('Continue');
-  await selectSheetButton('Only while the app is open');
+  await closeSheetWithButton('Continue');
+  await closeSheetWithButton('Only while the app is open');
   await pressSwitch();
   await restartApp();
 
@@ -101,7 +96,7 @@ test('the switch is busy, and not on, until there is a fix', async () => {
   jest.spyOn(services.location, 'getCurrentFix').mockReturnValue(new Promise(() => undefined));
   await pressSwitch();
 
-  await selectSheetButton('Continue');
+  await closeSheetWithButton('Continue');
 
   expect(getSwitch()).toBeBusy();
   expect(getSwitch()).not.toBeChecked();

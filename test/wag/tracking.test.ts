@@ -1,8 +1,14 @@
+import { MINUTE_MS } from '@/data/time';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { MINUTE_MS } from './fake-wag-server';
-import { buildFix, getToastMessage, launchOnNap, launchOnWag, moveNorth } from './support';
-import { advanceTime, readStoredData, setForeground, setOnline } from '../support/environment';
+import { buildFix, launchOnNap, launchOnWag, moveNorth } from './helpers';
+import {
+  advanceTime,
+  getToastMessage,
+  readStoredData,
+  setForeground,
+  setOnline,
+} from '../support/environment';
 
 describe('uploads', () => {
   test('a stationary phone uploads every 60 s', async () => {

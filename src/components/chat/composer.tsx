@@ -32,7 +32,7 @@ export function Composer({ receiver, onSend }: ComposerProps): ReactNode {
 
   function enqueueMessage(text: string): void {
     onSend();
-    void messageOutbox.enqueue({ receiver, text: text.trim() || null }, draft.photo);
+    void messageOutbox.enqueueEntry({ receiver, text: text.trim() || null }, draft.photo);
     clearDraft();
     setHasSent(true);
   }

@@ -5,8 +5,8 @@ import { MessageRow } from '@/components/chat/message-row';
 import { MessageSkeletons } from '@/components/chat/message-skeletons';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { FullScreenPhoto } from '@/components/ui/full-screen-photo';
 import { IconButton } from '@/components/ui/icon-button';
-import { PhotoViewer } from '@/components/ui/photo-viewer';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
 import type { ThreadItem } from '@/data/chat-thread';
@@ -81,7 +81,7 @@ export function MessageList({ chat, dogName, listRef }: MessageListProps): React
           style={[styles.scrollButton, { right: paddingHorizontal }]}
         />
       )}
-      <PhotoViewer
+      <FullScreenPhoto
         url={items.find(({ key }) => key === viewedKey)?.photoUrl ?? null}
         onClose={() => setViewedKey(null)}
       />

@@ -25,11 +25,11 @@ export function MessageStatus({ item }: { item: ThreadItem }): ReactNode {
           {item.reason}
         </AppText>
         <View style={styles.actions}>
-          <Chip icon="refresh" label="Retry" onPress={() => messageOutbox.retry(clientId)} />
+          <Chip icon="refresh" label="Retry" onPress={() => messageOutbox.retryEntry(clientId)} />
           <Chip
             icon="trash-outline"
             label="Delete"
-            onPress={() => messageOutbox.discard(clientId)}
+            onPress={() => messageOutbox.removeEntry(clientId)}
           />
         </View>
       </View>

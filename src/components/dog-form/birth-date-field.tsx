@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { SelectField } from '@/components/ui/select-field';
 import { validateBirthDate } from '@/data/dog-validation';
-import { formatCalendarDate, formatDate, parseCalendarDate } from '@/data/time';
+import { formatCalendarDate, formatLongDate, parseCalendarDate } from '@/data/time';
 import { useContainer } from '@/hooks/use-container';
 import type { DogFormValues } from '@/hooks/use-dog-form';
 import { useNow } from '@/hooks/use-now';
@@ -30,7 +30,7 @@ export function BirthDateField({ control }: { control: Control<DogFormValues> })
         label="Birth date"
         icon="calendar-outline"
         placeholder="A good guess is fine"
-        value={value ? formatDate(parseCalendarDate(value)) : null}
+        value={value ? formatLongDate(parseCalendarDate(value)) : null}
         error={error?.message}
         onPress={openPicker}
       />

@@ -37,11 +37,11 @@ export function NoteForm(): ReactNode {
 
   async function sendNote(): Promise<void> {
     Keyboard.dismiss();
-    const firstAttempt = feedbackOutbox.enqueue({ body: text.trim(), topic }, screenshot);
+    const firstAttempt = feedbackOutbox.enqueueEntry({ body: text.trim(), topic }, screenshot);
     clearDraft();
     const queuedNote = await firstAttempt;
     // An ended session empties the outbox, which must not be taken for a delivery.
-    if (session.store.getState().status !== 'signed-in') return;
+    if (!session.isSignedIn()) return;
     showToast({ message: queuedNote ? describeQueuedNote(queuedNote) : THANK_YOU_MESSAGE });
   }
 

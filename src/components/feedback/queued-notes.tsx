@@ -22,7 +22,7 @@ export function QueuedNotes({ notes }: { notes: QueuedNote[] }): ReactNode {
         <QueuedNoteCard
           key={note.clientId}
           note={note}
-          onRetry={() => feedbackOutbox.retry(note.clientId)}
+          onRetry={() => feedbackOutbox.retryEntry(note.clientId)}
           onDelete={() => setSelectedId(note.clientId)}
         />
       ))}
@@ -33,7 +33,7 @@ export function QueuedNotes({ notes }: { notes: QueuedNote[] }): ReactNode {
         message="We’ll stop trying to send it, and its text will be gone."
         confirmLabel="Delete"
         cancelLabel="Keep it"
-        onConfirm={() => noteToDelete && feedbackOutbox.discard(noteToDelete.clientId)}
+        onConfirm={() => noteToDelete && feedbackOutbox.removeEntry(noteToDelete.clientId)}
         onClose={() => setSelectedId(null)}
       />
     </>

@@ -24,7 +24,7 @@ const ENTRANCE_SPRING = { duration: 520, dampingRatio: 0.65 };
 /** The confetti and the badge start when the two photos meet. */
 const BURST_DELAY_MS = 160;
 /** The photos and their badge look the same in light and dark mode, as the artwork does. */
-const printColors = lightTheme.colors;
+const lightColors = lightTheme.colors;
 
 type CelebrationArtProps = { myDog: DogSummary; newMember: DogSummary };
 
@@ -62,7 +62,7 @@ export function CelebrationArt({ myDog, newMember }: CelebrationArtProps): React
       <FramedPicture dog={myDog} direction={-1} width={size / 3} progress={entranceProgress} />
       <FramedPicture dog={newMember} direction={1} width={size / 3} progress={entranceProgress} />
       <Animated.View style={[styles.badge, { top: size * 0.675, width: size * 0.14 }, burstStyle]}>
-        <Paw size={size * 0.07} color={printColors.textInverse} />
+        <Paw size={size * 0.07} color={lightColors.textInverse} />
       </Animated.View>
     </View>
   );
@@ -108,10 +108,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     padding: 6,
     borderRadius: radii.xl,
-    backgroundColor: printColors.card,
+    backgroundColor: lightColors.card,
   },
   picture: { aspectRatio: 0.82, borderRadius: radii.lg },
-  name: { paddingTop: spacing.xs, color: printColors.text },
+  name: { paddingTop: spacing.xs, color: lightColors.text },
   // The inner padding clears the badge.
   leftName: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
   rightName: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
@@ -121,8 +121,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     aspectRatio: 1,
     borderWidth: 4,
-    borderColor: printColors.card,
+    borderColor: lightColors.card,
     borderRadius: radii.pill,
-    backgroundColor: printColors.success,
+    backgroundColor: lightColors.success,
   },
 });

@@ -21,7 +21,7 @@ const iconsByRoute: Record<string, { selected: IconName; unselected: IconName }>
   },
 };
 
-/** Pass it to `Tabs` as an element, `tabBar={(props) => <FloatingTabBar {...props} />}`. */
+/** `Tabs` calls its `tabBar` prop as a plain function, so that prop must render this as JSX. */
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { colors, shadows } = useTheme();
   const { paddingHorizontal } = useContentPadding();

@@ -40,7 +40,7 @@ export function PostForm(): ReactNode {
     setIsSubmitted(true);
     if (photo === null || captionError || isQueued.current) return;
     isQueued.current = true;
-    void postOutbox.enqueue({ caption: buildCaption(text, acceptsSuggestion) }, photo);
+    void postOutbox.enqueueEntry({ caption: buildCaption(text, acceptsSuggestion) }, photo);
     guard.allowNavigation();
     router.dismissTo('/');
   }

@@ -6,7 +6,7 @@ import { NextPageFooter } from '@/components/posts/next-page-footer';
 import { PostCard, PostCardSkeleton } from '@/components/posts/post-card';
 import { PostMenu } from '@/components/posts/post-menu';
 import { StalePostsBanner } from '@/components/posts/stale-posts-banner';
-import { PhotoViewer } from '@/components/ui/photo-viewer';
+import { FullScreenPhoto } from '@/components/ui/full-screen-photo';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { spacing } from '@/constants/theme';
@@ -100,7 +100,7 @@ export function PostList({
         visible={menu.visible}
         onClose={() => setMenu({ ...menu, visible: false })}
       />
-      <PhotoViewer url={viewedPhotoUrl} onClose={() => setViewedPhotoUrl(null)} />
+      <FullScreenPhoto url={viewedPhotoUrl} onClose={() => setViewedPhotoUrl(null)} />
     </>
   );
 }

@@ -9,10 +9,10 @@ import { Photo } from '@/components/ui/photo';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { splitCaption } from '@/data/caption';
-import { formatDate } from '@/data/time';
+import { formatLongDate } from '@/data/time';
 
 export function PostTile({ post }: { post: PostView }): ReactNode {
-  const summary = post.caption || formatDate(new Date(post.created_at));
+  const summary = post.caption || formatLongDate(new Date(post.created_at));
 
   function openPost(): void {
     router.navigate({

@@ -26,7 +26,11 @@ export function QueuedPostStatus({ entry }: { entry: QueuedPost }): ReactNode {
           title="Not published"
           message={ERROR_MESSAGES[entry.errorCode ?? 'unknown']}
           action={
-            <Button variant="link" label="Retry" onPress={() => postOutbox.retry(entry.clientId)} />
+            <Button
+              variant="link"
+              label="Retry"
+              onPress={() => postOutbox.retryEntry(entry.clientId)}
+            />
           }
         />
       );

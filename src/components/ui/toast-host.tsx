@@ -7,7 +7,7 @@ import { dismissToast, registerModalHost, useToastStore } from '@/store/toast-st
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10000;
 
-/** Shows, announces and expires toasts. Render it once, after the root navigator. */
+/** Shows, announces and expires toasts. Render it once, after `SessionNavigator`. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const isCovered = useToastStore((state) => state.modalHostCount > 0);

@@ -29,7 +29,7 @@ export function DurationSheet(): ReactNode {
         ...option,
         onPress: () => updateWag.mutate({ duration_minutes: minutes }),
       }))}
-      onClose={sheet.close}
+      onClose={sheet.closeSheet}
     />
   );
 }

@@ -18,7 +18,7 @@ export function NoteSheet(): ReactNode {
 
   function handleSaved(): void {
     setDraft(null);
-    sheet.close();
+    sheet.closeSheet();
   }
 
   function saveNote(): void {
@@ -33,7 +33,7 @@ export function NoteSheet(): ReactNode {
       confirmLabel="Save note"
       busy={updateWag.isPending}
       onConfirm={saveNote}
-      onClose={sheet.close}
+      onClose={sheet.closeSheet}
     >
       <TextField
         label="Note"

@@ -39,11 +39,11 @@ export function PermissionSheet({
 
   function handleConfirm(): void {
     isAccepted.current = true;
-    sheet.close();
+    sheet.closeSheet();
   }
 
   function handleDecline(): void {
-    sheet.close();
+    sheet.closeSheet();
     onDecline?.();
   }
 

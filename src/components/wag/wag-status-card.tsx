@@ -67,13 +67,13 @@ export function WagStatusCard(): ReactNode {
           <Chip
             label="Change timer"
             icon="timer-outline"
-            onPress={durationSheet.open}
+            onPress={durationSheet.openSheet}
             style={styles.action}
           />
           <Chip
             label={activeWag.note ? 'Edit note' : 'Add a note'}
             icon="create-outline"
-            onPress={noteSheet.open}
+            onPress={noteSheet.openSheet}
             style={styles.action}
           />
         </View>

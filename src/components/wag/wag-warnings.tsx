@@ -76,7 +76,7 @@ export function WagWarnings(): ReactNode {
               variant="link"
               label="Change"
               aria-label="Change background sharing"
-              onPress={backgroundSheet.open}
+              onPress={backgroundSheet.openSheet}
             />
           }
         />

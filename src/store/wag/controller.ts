@@ -37,14 +37,14 @@ export function createWagController(core: Core): WagController {
       // The store's subscription calls this function again, which stops the tracker.
       savedStore.setState({ activeWag: null });
       showToast({ message: DEADLINE_MESSAGES[deadline.reason] });
-      void serverSync.reconcile();
+      void serverSync.reconcileStatus();
       return;
     }
     scheduleDeadline(ownWag);
     if (ownWag) {
       tracker ??= startTracker({ location, liveStore, uploadFix, onPermissionRevoked });
     } else {
-      tracker?.stop();
+      tracker?.stopTracking();
       tracker = null;
     }
   }
@@ -64,18 +64,18 @@ export function createWagController(core: Core): WagController {
 
   function handleResume(): void {
     updateTracking();
-    void serverSync.reconcile();
-    void tracker?.refresh();
+    void serverSync.reconcileStatus();
+    void tracker?.refreshFix();
   }
 
   async function requestBackgroundPermission(): Promise<void> {
     const { isBackgroundGranted } = await location.requestBackgroundPermission();
     if (!isBackgroundGranted) showSettingsToast(system, WAG_MESSAGES.foregroundOnly);
-    await tracker?.refresh();
+    await tracker?.refreshFix();
   }
 
   async function handleBackgroundFix(fix: LocationFix): Promise<void> {
-    await session.restore();
+    await session.restoreSession();
     const { status } = session.store.getState();
     // The keychain may become readable before the server expires the WAG.
     if (status === 'unreadable' && Date.now() - launchTime < WAG_EXPIRY_MS) return;
@@ -88,11 +88,11 @@ export function createWagController(core: Core): WagController {
     const subscriptions = [
       savedStore.subscribe(updateTracking),
       subscribeToResume(handleResume),
-      socket.subscribe('connect', serverSync.reconcile),
-      socket.subscribe('wag:changed', serverSync.reconcile),
+      socket.subscribe('connect', serverSync.reconcileStatus),
+      socket.subscribe('wag:changed', serverSync.reconcileStatus),
     ];
     updateTracking();
-    void serverSync.reconcile();
+    void serverSync.reconcileStatus();
 
     return () => {
       switchActions.cancelStart();

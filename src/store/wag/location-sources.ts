@@ -4,10 +4,10 @@ import type { LocationFix } from '@/data/position';
 import type { LocationService, Unsubscribe } from '@/lib/services';
 
 /** The foreground watcher and the background task of one WAG. */
-export interface LocationSources {
+interface LocationSources {
   /** Starts what is not running yet. Resolves to whether the background task is running. */
-  update(isBackgroundGranted: boolean): Promise<boolean>;
-  stop(): void;
+  updateSources(isBackgroundGranted: boolean): Promise<boolean>;
+  stopSources(): void;
 }
 
 export function createLocationSources(
@@ -24,7 +24,7 @@ export function createLocationSources(
     onWatcherError();
   }
 
-  async function update(isBackgroundGranted: boolean): Promise<boolean> {
+  async function updateSources(isBackgroundGranted: boolean): Promise<boolean> {
     if (focusManager.isFocused()) {
       watcher ??= location.watchFixes(onFix, handleWatcherError).catch(handleWatcherError);
     }
@@ -40,10 +40,10 @@ export function createLocationSources(
     }
   }
 
-  function stop(): void {
+  function stopSources(): void {
     void watcher?.then((stopWatcher) => stopWatcher?.());
     void location.stopBackgroundUpdates();
   }
 
-  return { update, stop };
+  return { updateSources, stopSources };
 }

@@ -22,7 +22,7 @@ export interface ServerSync {
   sendUpdate(changes: WagUpdateInput): Promise<void>;
   /** Resolves to whether the server stored `fix`. */
   uploadFix(fix: LocationFix): Promise<boolean>;
-  reconcile(): Promise<void>;
+  reconcileStatus(): Promise<void>;
 }
 
 function buildLocationInput({ lat, lng, accuracyM }: LocationFix): LocationInput {
@@ -34,10 +34,6 @@ export function createServerSync({ session, queryClient }: Core, stores: WagStor
   let lastWrite: Promise<unknown> = Promise.resolve();
   let lastRequestId = 0;
   let stopRetryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function isSignedIn(): boolean {
-    return session.store.getState().status === 'signed-in';
-  }
 
   /** Starts, updates and stops are sent one at a time, so the server applies them in tap order. */
   function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
@@ -90,7 +86,7 @@ export function createServerSync({ session, queryClient }: Core, stores: WagStor
   }
 
   function shouldSendStop(): boolean {
-    return isSignedIn() && savedStore.getState().isStopPending;
+    return session.isSignedIn() && savedStore.getState().isStopPending;
   }
 
   async function sendPendingStop(): Promise<boolean> {
@@ -120,7 +116,7 @@ export function createServerSync({ session, queryClient }: Core, stores: WagStor
       });
     } catch (error) {
       // The WAG may have ended, or a request that timed out may have been applied.
-      void reconcile();
+      void reconcileStatus();
       throw error;
     }
   }
@@ -139,14 +135,14 @@ export function createServerSync({ session, queryClient }: Core, stores: WagStor
         savedStore.setState({ activeWag: null });
         showToast({ message: WAG_MESSAGES.stoppedByServer });
         // Finds out whether another phone has taken over.
-        void reconcile();
+        void reconcileStatus();
       }
       return false;
     }
   }
 
-  async function reconcile(): Promise<void> {
-    if (!(await sendPendingStop()) || !isSignedIn()) return;
+  async function reconcileStatus(): Promise<void> {
+    if (!(await sendPendingStop()) || !session.isSignedIn()) return;
     const isSuperseded = registerRequest();
     await lastWrite;
     // After a failure the saved state stands until the next resume, socket event or upload.
@@ -154,5 +150,5 @@ export function createServerSync({ session, queryClient }: Core, stores: WagStor
     if (response && !isSuperseded()) applyStatus(response.data);
   }
 
-  return { sendStart, sendPendingStop, sendUpdate, uploadFix, reconcile };
+  return { sendStart, sendPendingStop, sendUpdate, uploadFix, reconcileStatus };
 }

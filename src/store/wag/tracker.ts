@@ -9,13 +9,13 @@ import { INITIAL_TRACKING_STATE, type LiveWagState } from '@/store/wag/state';
 
 const WATCHER_RESTART_DELAY_MS = 5000;
 
-/** Uploads the positions of one WAG. After `stop` it ignores every late callback. */
+/** Uploads the positions of one WAG. After `stopTracking` it ignores every late callback. */
 export interface Tracker {
   /** Resolves once the upload that `fix` caused, if any, has settled. */
   handleFix(fix: LocationFix): Promise<void>;
   /** Reads the permission again and requests a fix. */
-  refresh(): Promise<void>;
-  stop(): void;
+  refreshFix(): Promise<void>;
+  stopTracking(): void;
 }
 
 interface TrackerOptions {
@@ -40,7 +40,7 @@ export function startTracker(options: TrackerOptions): Tracker {
   /** The watcher may be silent while the phone is stationary, so a timer requests fixes too. */
   function scheduleRefresh(delayMs: number): void {
     clearTimeout(refreshTimer);
-    if (!isStopped) refreshTimer = setTimeout(refresh, delayMs);
+    if (!isStopped) refreshTimer = setTimeout(refreshFix, delayMs);
   }
 
   /** Adapts the sources to the permission. Resolves to whether it allows tracking right now. */
@@ -52,7 +52,7 @@ export function startTracker(options: TrackerOptions): Tracker {
       onPermissionRevoked();
       return false;
     }
-    const isForegroundOnly = !(await sources.update(isBackgroundGranted));
+    const isForegroundOnly = !(await sources.updateSources(isBackgroundGranted));
     if (isStopped) return false;
     liveStore.setState({ isApproximate, isForegroundOnly, isLocationOff: !isEnabled });
     return isEnabled && (isBackgroundGranted || focusManager.isFocused());
@@ -81,7 +81,7 @@ export function startTracker(options: TrackerOptions): Tracker {
     return fix !== null && isFixRecent(fix, Date.now());
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshFix(): Promise<void> {
     scheduleRefresh(UPLOAD_INTERVAL_MS);
     if (!(await applyPermission())) return;
     if (liveStore.getState().hasUploadFailed) lastUpload = null;
@@ -95,13 +95,13 @@ export function startTracker(options: TrackerOptions): Tracker {
     if (remainingMs > 0) scheduleRefresh(remainingMs);
   }
 
-  function stop(): void {
+  function stopTracking(): void {
     isStopped = true;
     clearTimeout(refreshTimer);
-    sources.stop();
+    sources.stopSources();
     liveStore.setState(INITIAL_TRACKING_STATE);
   }
 
-  void refresh();
-  return { handleFix, refresh, stop };
+  void refreshFix();
+  return { handleFix, refreshFix, stopTracking };
 }

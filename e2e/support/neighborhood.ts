@@ -6,11 +6,11 @@ import { unprojectPoint } from '../../dev/stand-ins/map/projection';
 const COLUMN_COUNT = 170;
 
 /** A position that no other test gets: one per whole degree, so they are over 50 km apart. */
-export function allocateNeighbourhood(): Coordinates {
-  const index = Number(executeSql("SELECT nextval('e2e_neighbourhood_index')"));
+export function allocateNeighborhood(): Coordinates {
+  const index = Number(executeSql("SELECT nextval('e2e_neighborhood_index')"));
   return { lat: 10 + Math.floor(index / COLUMN_COUNT), lng: 1 + (index % COLUMN_COUNT) };
 }
 
-export function offsetPosition(origin: Coordinates, { northKm = 0, eastKm = 0 }): Coordinates {
-  return unprojectPoint(origin, { x: eastKm * 1000, y: -northKm * 1000 });
+export function offsetPosition(origin: Coordinates, { northKm }: { northKm: number }): Coordinates {
+  return unprojectPoint(origin, { x: 0, y: -northKm * 1000 });
 }

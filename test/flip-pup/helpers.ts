@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { DeckCard } from '@/api/types.gen';
 
 import { createDeckResponses, luna, scout } from './deck-fixtures';
-import type { EnvironmentOptions } from '../support/environment';
-import { flushUpdates, renderApp } from '../support/render-app';
+import { type EnvironmentOptions, flushUpdates } from '../support/environment';
+import { renderApp } from '../support/render-app';
 
 type FlipPupOptions = EnvironmentOptions & { cards?: DeckCard[] };
 

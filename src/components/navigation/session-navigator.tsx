@@ -8,7 +8,7 @@ import { useSessionStatus } from '@/hooks/use-session';
 import { useStartRoute } from '@/hooks/use-start-route';
 
 /** A route that is not listed here is open in every state, as a link from outside must be. */
-export function RootNavigator(): ReactNode {
+export function SessionNavigator(): ReactNode {
   const { session } = useContainer();
   const status = useSessionStatus();
   const startRoute = useStartRoute();
@@ -19,7 +19,7 @@ export function RootNavigator(): ReactNode {
         <ErrorState
           title="We couldn’t open your account"
           message="Make sure your phone is unlocked, then try again."
-          onRetry={session.restore}
+          onRetry={session.restoreSession}
         />
       </CenteredPage>
     );

@@ -11,7 +11,7 @@ import { Photo } from '@/components/ui/photo';
 import { useZoom } from '@/components/ui/use-zoom';
 import { darkTheme, spacing } from '@/constants/theme';
 
-type PhotoViewerProps = {
+type FullScreenPhotoProps = {
   /** The viewer is closed while this is null. */
   url: string | null;
   /** Read by screen readers. */
@@ -19,7 +19,11 @@ type PhotoViewerProps = {
   onClose: () => void;
 };
 
-export function PhotoViewer({ url, label = 'Photo', onClose }: PhotoViewerProps): ReactNode {
+export function FullScreenPhoto({
+  url,
+  label = 'Photo',
+  onClose,
+}: FullScreenPhotoProps): ReactNode {
   return (
     <AppModal
       aria-label={label}
@@ -35,7 +39,7 @@ export function PhotoViewer({ url, label = 'Photo', onClose }: PhotoViewerProps)
   );
 }
 
-function ZoomablePhoto({ url, label, onClose }: PhotoViewerProps & { url: string }): ReactNode {
+function ZoomablePhoto({ url, label, onClose }: FullScreenPhotoProps & { url: string }): ReactNode {
   const insets = useSafeAreaInsets();
   const [aspectRatio, setAspectRatio] = useState(1);
   const { gesture, style, isZoomed, toggleZoom } = useZoom(aspectRatio, onClose);

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
+import { flushUpdates } from './environment';
+
 function getOpenModals() {
   return screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 }
@@ -12,4 +14,5 @@ export async function closeSheetWithButton(name: string | RegExp) {
   await waitFor(() => expect(getOpenModals().includes(modal)).toBe(false));
   // React Native's mock of Modal does not send the event that iOS sends after a dismissal.
   if (Platform.OS === 'ios') fireEvent(modal, 'dismiss');
+  await flushUpdates();
 }

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LocationFix } from '@/data/position';
-import { useToastStore } from '@/store/toast-store';
 import { createWagController } from '@/store/wag/controller';
 
 import { createFakeWagServer } from './fake-wag-server';
@@ -9,10 +8,14 @@ import type { DeviceState } from '../../dev/stand-ins/device-state';
 import { unprojectPoint } from '../../dev/stand-ins/map/projection';
 import type { FakeRequest } from '../fakes/api';
 import { createFakeServices, FAKE_POSITION } from '../fakes/services';
-import { advanceTime, createDeferred, type EnvironmentOptions } from '../support/environment';
-import { flushUpdates, renderApp } from '../support/render-app';
+import {
+  advanceTime,
+  createDeferred,
+  type EnvironmentOptions,
+  flushUpdates,
+} from '../support/environment';
+import { renderApp } from '../support/render-app';
 import { startCore } from '../support/start-core';
-import { closeSheetWithButton } from '../ui/sheet-helpers';
 
 const ALWAYS_GRANTED = {
   foregroundPermission: 'granted',
@@ -25,10 +28,6 @@ export function moveNorth(distanceM: number) {
 
 export function buildFix(overrides: Partial<LocationFix> = {}): LocationFix {
   return { ...FAKE_POSITION, accuracyM: 12, timestamp: Date.now(), ...overrides };
-}
-
-export function getToastMessage() {
-  return useToastStore.getState().toast?.message;
 }
 
 /** The WAG controller without screens, on NAP, with "always" permission unless overridden. */
@@ -100,10 +99,5 @@ export function getSwitch() {
 
 export async function pressSwitch() {
   fireEvent.press(getSwitch());
-  await flushUpdates();
-}
-
-export async function selectSheetButton(name: string | RegExp) {
-  await closeSheetWithButton(name);
   await flushUpdates();
 }
