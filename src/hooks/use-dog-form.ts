@@ -29,6 +29,8 @@ async function saveDogProfile(
   const isNewPhoto = photo !== null && typeof photo !== 'string';
   const photoUrl = isNewPhoto ? await uploadPhoto(services.photos, photo) : photo;
   const { data: dog } = await saveDog({ body: { ...fields, photo_url: photoUrl } });
+  // A first dog is cached only below, because that closes the form, which may still show an error.
+  queryClient.setQueryData<CachedMe>(queryKeys.me, (me) => (me?.dog ? { ...me, dog } : me));
   // The server stores the home area on the dog, so the dog is saved first.
   if (homeArea !== 'unchanged') await saveHomeArea(queryClient, homeArea);
 

@@ -72,6 +72,18 @@ test('a failed save says why and keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sir Biscuit');
 });
 
+test('a saved name is shown although the home area of the same edit failed', async () => {
+  await renderApp('/edit-dog', { responses: { 'PUT /me/home-area': NETWORK_FAILURE } });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sir Biscuit');
+  await pressButton('Use my location');
+  await pressButton('Save');
+
+  await pressButton('Back');
+  await closeSheetWithButton('Discard');
+
+  expect(screen.getByText('Sir Biscuit is napping')).toBeOnTheScreen();
+});
+
 test('an edit keeps the saved photo and home area, and leads to Home', async () => {
   const { api } = await renderApp('/edit-dog', {
     me: { dog: buildDog({ photo_url: '/media/1' }) },
