@@ -127,8 +127,21 @@ def list_cells_near_position(center: Position) -> list[int]:
 
 
 @lru_cache(maxsize=2048)
+def list_cells_near_row_start(row: int) -> tuple[int, ...]:
+    return tuple(list_cells_near_position(get_cell_center(row * COLUMN_COUNT)))
+
+
+def shift_cell_east(cell: int, column_offset: int) -> int:
+    row, column = divmod(cell, COLUMN_COUNT)
+    return row * COLUMN_COUNT + (column + column_offset) % COLUMN_COUNT
+
+
 def list_nearby_cells(home_cell: int | None) -> tuple[int, ...]:
-    return () if home_cell is None else tuple(list_cells_near_position(get_cell_center(home_cell)))
+    """Nearest first. All cells of a row have the same pattern of neighbours, so it is cached."""
+    if home_cell is None:
+        return ()
+    row, column = divmod(home_cell, COLUMN_COUNT)
+    return tuple(shift_cell_east(cell, column) for cell in list_cells_near_row_start(row))
 
 
 def build_nearby_cell_table() -> TableValuedAlias:
