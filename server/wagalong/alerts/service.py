@@ -51,6 +51,8 @@ from wagalong.visibility import (
 )
 
 ALERT_INTERVAL = timedelta(hours=2)
+# The sends of a batch overlap, and other requests run between batches.
+SEND_BATCH_SIZE = 10
 
 Recipient = aliased(User, name="recipient")
 
@@ -97,10 +99,11 @@ async def send_wag_alerts(runtime: Runtime, dog: Dog, position: Position) -> Non
         user_ids = await claim_recipients(context, dog, position)
         await context.session.commit()
     notification = build_notification(dog, context.now)
-    for user_id in user_ids:
-        await notify_user(runtime.push_sender, user_id, notification)
-        # A send to a user without a socket never suspends, so this loop would stall requests.
-        await asyncio.sleep(0)
+    for start_index in range(0, len(user_ids), SEND_BATCH_SIZE):
+        batch = user_ids[start_index : start_index + SEND_BATCH_SIZE]
+        await asyncio.gather(
+            *(notify_user(runtime.push_sender, user_id, notification) for user_id in batch)
+        )
 
 
 def select_candidate_ids(dog_id: DogId) -> CompoundSelect[UUID]:
