@@ -11,10 +11,8 @@ import {
 } from './helpers';
 import { HttpFailure } from '../fakes/api';
 import { advanceTime, setOnline, UPLOADED_PHOTO_URL } from '../support/environment';
-import { buildMessage } from '../support/factories';
+import { buildMessage, LOCAL_PHOTO } from '../support/factories';
 import { startCore } from '../support/start-core';
-
-const PHOTO = { uri: 'file:///photos/1.jpg', width: 1600, height: 1200 };
 
 async function startOutbox() {
   const app = await startCore(createMessageOutbox, {
@@ -79,7 +77,7 @@ test('a reconnect resends the unacknowledged message without waiting for the tim
 test('a photo and a text survive a restart and go out in order', async () => {
   const { subject, socket, enqueueTexts, restartCore } = await startOutbox();
   await setOnline(false);
-  await subject.enqueueEntry({ receiver: SCOUT, text: null }, PHOTO);
+  await subject.enqueueEntry({ receiver: SCOUT, text: null }, LOCAL_PHOTO);
   await enqueueTexts('Look!');
 
   await restartCore();

@@ -9,9 +9,9 @@ import {
   setOnline,
   UPLOADED_PHOTO_URL,
 } from '../support/environment';
+import { LOCAL_PHOTO } from '../support/factories';
 import { startCore } from '../support/start-core';
 
-const PHOTO = { uri: 'file:///photos/park.jpg', width: 1600, height: 1200 };
 const REFUSAL = new ApiError('conversation_read_only', { status: 403 });
 
 async function startOutbox(options?: EnvironmentOptions) {
@@ -20,7 +20,7 @@ async function startOutbox(options?: EnvironmentOptions) {
     (core) => createOutbox(core, 'test', send),
     options,
   );
-  app.services.storedPhotoUris.add(PHOTO.uri);
+  app.services.storedPhotoUris.add(LOCAL_PHOTO.uri);
   const getSentPayloads = () => send.mock.calls.map(([entry]) => entry.payload);
   return { ...app, outbox, send, getSentPayloads };
 }
@@ -113,7 +113,7 @@ describe('a photo', () => {
   test('is uploaded once although its entry is sent twice', async () => {
     const { api, outbox, send } = await startOutbox();
     send.mockRejectedValueOnce(new ApiError('unreachable'));
-    await outbox.enqueueEntry('first', PHOTO);
+    await outbox.enqueueEntry('first', LOCAL_PHOTO);
     await advanceTime(1000);
     expect(api.getRequests('POST /media')).toHaveLength(1);
     expect(send.mock.calls[1][0].photoUrl).toBe(UPLOADED_PHOTO_URL);
@@ -122,7 +122,7 @@ describe('a photo', () => {
   test('is uploaded again when the server no longer has it', async () => {
     const { api, outbox, send } = await startOutbox();
     send.mockRejectedValueOnce(new ApiError('invalid_upload', { status: 422 }));
-    await outbox.enqueueEntry('first', PHOTO);
+    await outbox.enqueueEntry('first', LOCAL_PHOTO);
     outbox.retryEntry(outbox.store.getState().entries[0].clientId);
     await advanceTime();
     expect(api.getRequests('POST /media')).toHaveLength(2);
@@ -134,14 +134,14 @@ describe('a photo', () => {
       return createDeferred().promise;
     }
     const { outbox } = await startOutbox({ responses: { 'POST /media': stallUpload } });
-    void outbox.enqueueEntry('first', PHOTO);
+    void outbox.enqueueEntry('first', LOCAL_PHOTO);
     await advanceTime();
     expect(outbox.uploadStore.getState().fraction).toBe(0.4);
   });
 
   test('is deleted from the phone after delivery', async () => {
     const { outbox, services } = await startOutbox();
-    await outbox.enqueueEntry('first', PHOTO);
+    await outbox.enqueueEntry('first', LOCAL_PHOTO);
     expect(services.storedPhotoUris.size).toBe(0);
   });
 
@@ -150,7 +150,7 @@ describe('a photo', () => {
     const { outbox, send, services } = await startOutbox({
       responses: { 'POST /media': upload.promise },
     });
-    void outbox.enqueueEntry('first', PHOTO);
+    void outbox.enqueueEntry('first', LOCAL_PHOTO);
     await advanceTime();
     outbox.removeEntry(outbox.store.getState().entries[0].clientId);
     upload.resolve({ url: UPLOADED_PHOTO_URL });

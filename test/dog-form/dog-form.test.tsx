@@ -4,7 +4,7 @@ import { NETWORK_FAILURE } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
 import { UPLOADED_PHOTO_URL } from '../support/environment';
 import { buildDog } from '../support/factories';
-import { pressButton, renderApp } from '../support/render-app';
+import { pressButton, pressRadio, renderApp } from '../support/render-app';
 import { closeSheetWithButton } from '../support/sheets';
 
 const NEW_ACCOUNT = { dog: null, home_area: null };
@@ -20,7 +20,7 @@ test('a new profile is saved with every field and leads to Home', async () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Zoë');
   fireEvent.changeText(screen.getByLabelText('Breed'), 'Beagle');
   await pickBirthDate('2021-03-14');
-  fireEvent.press(screen.getByRole('radio', { name: 'Small' }));
+  pressRadio('Small');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Shy' }));
   fireEvent.changeText(screen.getByLabelText('Bio'), 'Loves puddles.');
   await pressButton('Save');

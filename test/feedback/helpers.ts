@@ -25,7 +25,3 @@ export function getNoteInput() {
 export function typeNote(text = NOTE_TEXT) {
   fireEvent.changeText(getNoteInput(), text);
 }
-
-export function pressRadio(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}

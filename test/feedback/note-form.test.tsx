@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { createFeedbackResponses, getNoteInput, NOTE_TEXT, pressRadio, typeNote } from './helpers';
+import { createFeedbackResponses, getNoteInput, NOTE_TEXT, typeNote } from './helpers';
 import { readStoredData, UPLOADED_PHOTO_URL } from '../support/environment';
-import { pressButton, renderApp } from '../support/render-app';
+import { pressButton, pressRadio, renderApp } from '../support/render-app';
 
 jest.mock('@/lib/app-version', () => ({ APP_VERSION: '1.2.3' }));
 

@@ -4,11 +4,11 @@ import type { ReportTarget } from '@/data/report';
 import { openReport } from '@/lib/navigation';
 import { queryKeys } from '@/lib/query-keys';
 
-import { createFeedbackResponses, getNoteInput, NOTE_TEXT, pressRadio, typeNote } from './helpers';
+import { createFeedbackResponses, getNoteInput, NOTE_TEXT, typeNote } from './helpers';
 import { type FakeResponses, HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import { advanceTime, createDeferred, flushUpdates, setOnline } from '../support/environment';
 import { buildPage, buildPost } from '../support/factories';
-import { pressButton, renderApp } from '../support/render-app';
+import { pressButton, pressRadio, renderApp } from '../support/render-app';
 
 const BLOCK_ROUTE = 'PUT /blocks/{id}';
 const REX_PROFILE: ReportTarget = { dog: { id: 'rex', name: 'Rex' }, subject: 'profile' };

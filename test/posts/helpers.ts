@@ -53,11 +53,6 @@ export async function publishPost(text?: string) {
   await pressButton('Publish');
 }
 
-export async function pressLink(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('link', { name }));
-  await flushUpdates();
-}
-
 export async function pullToRefresh() {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await flushUpdates();

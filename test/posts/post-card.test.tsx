@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOwnPost, deleteOwnPost, EMPTY_FEED_MESSAGE, pressLink, renderHome } from './helpers';
+import { buildOwnPost, deleteOwnPost, EMPTY_FEED_MESSAGE, renderHome } from './helpers';
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import { buildPage, buildPost } from '../support/factories';
-import { pressButton } from '../support/render-app';
+import { pressButton, pressLink } from '../support/render-app';
 import { closeSheetWithButton } from '../support/sheets';
 
 test('the author opens their profile', async () => {

@@ -14,6 +14,7 @@ import type {
   WagStatusView,
 } from '@/api/types.gen';
 
+export const LOCAL_PHOTO = { uri: 'file:///photos/park.jpg', width: 1600, height: 1200 };
 export const MY_DOG_ID = 'my-dog';
 export const HOME_AREA = { lat: 51.54, lng: -0.04 };
 

@@ -17,6 +17,15 @@ export async function pressButton(name: string | RegExp) {
   await flushUpdates();
 }
 
+export async function pressLink(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('link', { name }));
+  await flushUpdates();
+}
+
+export function pressRadio(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
 /** Opens `route` in the real app. By default an owner with a dog is signed in and connected. */
 export async function renderApp(route = '/', options: EnvironmentOptions = {}) {
   const environment = await createEnvironment(options);

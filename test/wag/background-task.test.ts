@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/data/time';
 import { createWagController } from '@/store/wag/controller';
 
-import { buildFix, launchOnWag, moveNorth } from './helpers';
+import { buildFix, getPositionNorth, launchOnWag } from './helpers';
 import { createFakeServices } from '../fakes/services';
 import { advanceTime, setForeground } from '../support/environment';
 import { startCore } from '../support/start-core';
@@ -10,9 +10,9 @@ test('the task resolves only after its upload has been stored', async () => {
   const { wag, server } = await launchOnWag();
   await setForeground(false);
 
-  await wag.handleBackgroundFix(buildFix(moveNorth(100)));
+  await wag.handleBackgroundFix(buildFix(getPositionNorth(100)));
 
-  expect(server.getStatus()).toMatchObject(moveNorth(100));
+  expect(server.getStatus()).toMatchObject(getPositionNorth(100));
 });
 
 test('fixes that arrive every second cause one upload a minute', async () => {
@@ -32,9 +32,9 @@ test('a background launch uploads from the saved state', async () => {
   await setForeground(false);
   const { subject: wag } = await restartCore();
 
-  await wag.handleBackgroundFix(buildFix(moveNorth(100)));
+  await wag.handleBackgroundFix(buildFix(getPositionNorth(100)));
 
-  expect(server.getStatus()).toMatchObject(moveNorth(100));
+  expect(server.getStatus()).toMatchObject(getPositionNorth(100));
 });
 
 test('a signed-out launch removes a leftover registration', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/data/time';
 import { DEADLINE_MESSAGES } from '@/store/wag/messages';
 
-import { buildFix, launchOnWag, moveNorth } from './helpers';
+import { buildFix, getPositionNorth, launchOnWag } from './helpers';
 import { advanceTime, getToastMessage, setOnline } from '../support/environment';
 
 test('WAG ends after 2 hours by default', async () => {
@@ -70,7 +70,7 @@ describe('after the end time passes while timers are suspended', () => {
   test('a foreground fix stops the GPS and is not uploaded', async () => {
     const { device, listUploads } = await skipPastEndTime();
 
-    device.setPosition(moveNorth(500));
+    device.setPosition(getPositionNorth(500));
     await advanceTime();
 
     expect(device.isTracking()).toBe(false);

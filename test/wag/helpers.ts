@@ -22,7 +22,8 @@ const ALWAYS_GRANTED = {
   backgroundPermission: 'granted',
 } as const;
 
-export function moveNorth(distanceM: number) {
+/** The position `distanceM` north of the fake device's initial one. */
+export function getPositionNorth(distanceM: number) {
   return unprojectPoint(FAKE_POSITION, { x: 0, y: -distanceM });
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import * as avatarModule from '@/components/ui/avatar';
 
-import { moveNorth, renderHomeOnWag } from './helpers';
+import { getPositionNorth, renderHomeOnWag } from './helpers';
 import { flushUpdates } from '../support/environment';
 import { buildConversation, buildDog, buildPage, buildPin, buildPost } from '../support/factories';
 
@@ -24,7 +24,7 @@ test('an uploaded fix re-renders no row of any list', async () => {
   expect(renderAvatar).toHaveBeenCalled();
   renderAvatar.mockClear();
 
-  act(() => device.setPosition(moveNorth(100)));
+  act(() => device.setPosition(getPositionNorth(100)));
   await flushUpdates();
 
   expect(api.getRequests('PUT /wag/location')).toHaveLength(1);

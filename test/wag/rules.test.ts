@@ -3,7 +3,7 @@ import { calculateDistanceM } from '@/data/position';
 import { MINUTE_MS } from '@/data/time';
 import { isUploadDue } from '@/data/upload-policy';
 
-import { buildFix, moveNorth } from './helpers';
+import { buildFix, getPositionNorth } from './helpers';
 
 test.each([
   { elapsedMs: 59_999, distanceM: 0, expected: false },
@@ -13,8 +13,8 @@ test.each([
 ])(
   'an upload is due after $elapsedMs ms and $distanceM m: $expected',
   ({ elapsedMs, distanceM, expected }) => {
-    const lastUpload = { position: moveNorth(0), timestamp: 0 };
-    const fix = buildFix({ ...moveNorth(distanceM), timestamp: elapsedMs });
+    const lastUpload = { position: getPositionNorth(0), timestamp: 0 };
+    const fix = buildFix({ ...getPositionNorth(distanceM), timestamp: elapsedMs });
 
     expect(isUploadDue(fix, lastUpload, elapsedMs)).toBe(expected);
   },

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/data/time';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { buildFix, launchOnWag, moveNorth } from './helpers';
+import { buildFix, getPositionNorth, launchOnWag } from './helpers';
 import { HttpFailure, NETWORK_FAILURE } from '../fakes/api';
 import { advanceTime, getToastMessage, setOnline } from '../support/environment';
 
@@ -40,7 +40,7 @@ test('a fix that arrives after NAP is discarded', async () => {
   const { wag, listUploads } = await launchOnWag();
   await wag.switchToNap();
 
-  await wag.handleBackgroundFix(buildFix(moveNorth(500)));
+  await wag.handleBackgroundFix(buildFix(getPositionNorth(500)));
   await advanceTime(5 * MINUTE_MS);
 
   expect(listUploads()).toEqual([]);

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/data/time';
 import { WAG_MESSAGES } from '@/store/wag/messages';
 
-import { buildFix, launchOnNap, launchOnWag, moveNorth } from './helpers';
+import { buildFix, getPositionNorth, launchOnNap, launchOnWag } from './helpers';
 import {
   advanceTime,
   getToastMessage,
@@ -34,11 +34,11 @@ describe('uploads', () => {
     const { device, listUploads } = await launchOnWag();
 
     for (const distanceM of [20, 40, 60, 80]) {
-      device.setPosition(moveNorth(distanceM));
+      device.setPosition(getPositionNorth(distanceM));
       await advanceTime(1000);
     }
 
-    expect(listUploads()).toMatchObject([moveNorth(60)]);
+    expect(listUploads()).toMatchObject([getPositionNorth(60)]);
   });
 
   test('only one upload is in flight', async () => {
@@ -46,7 +46,7 @@ describe('uploads', () => {
     delayResponse('PUT /wag/location');
 
     for (const distanceM of [100, 200]) {
-      device.setPosition(moveNorth(distanceM));
+      device.setPosition(getPositionNorth(distanceM));
       await advanceTime(1000);
     }
 
@@ -57,19 +57,21 @@ describe('uploads', () => {
     const { device, listUploads } = await launchOnWag();
     await setOnline(false);
     for (const distanceM of [100, 200]) {
-      device.setPosition(moveNorth(distanceM));
+      device.setPosition(getPositionNorth(distanceM));
       await advanceTime(1000);
     }
 
     await setOnline(true);
 
-    expect(listUploads()).toMatchObject([moveNorth(200)]);
+    expect(listUploads()).toMatchObject([getPositionNorth(200)]);
   });
 
   test('a fix that predates the newest one is discarded', async () => {
     const { wag, listUploads } = await launchOnWag();
 
-    await wag.handleBackgroundFix(buildFix({ ...moveNorth(500), timestamp: Date.now() - 30_000 }));
+    await wag.handleBackgroundFix(
+      buildFix({ ...getPositionNorth(500), timestamp: Date.now() - 30_000 }),
+    );
 
     expect(listUploads()).toEqual([]);
   });
@@ -119,7 +121,7 @@ describe('permission', () => {
     const { wag, listUploads } = await launchOnWag({ backgroundPermission: 'denied' });
     await setForeground(false);
 
-    await wag.handleBackgroundFix(buildFix(moveNorth(500)));
+    await wag.handleBackgroundFix(buildFix(getPositionNorth(500)));
     await advanceTime(5 * MINUTE_MS);
 
     expect(listUploads()).toEqual([]);
