@@ -49,6 +49,17 @@ test('pressing the action runs it and dismisses the toast', () => {
   expect(screen.queryByText('Location is off')).toBeNull();
 });
 
+test('pressing the message dismisses the toast without running its action', () => {
+  const onPress = jest.fn();
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Location is off', action: { label: 'Settings', onPress } }));
+
+  fireEvent.press(screen.getByText('Location is off'));
+
+  expect(onPress).not.toHaveBeenCalled();
+  expect(screen.queryByText('Location is off')).toBeNull();
+});
+
 test('while a sheet is open, a toast is drawn only inside its modal', () => {
   render(
     <>

@@ -29,7 +29,14 @@ export function ToastOverlay(): ReactNode {
           { backgroundColor: colors.text, boxShadow: shadows.floating },
         ]}
       >
-        <AppText variant="calloutStrong" color="textInverse" style={styles.message}>
+        <AppText
+          variant="calloutStrong"
+          color="textInverse"
+          accessibilityRole="text"
+          suppressHighlighting
+          onPress={action && dismissToast}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
