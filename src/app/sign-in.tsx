@@ -7,7 +7,7 @@ import { CredentialsForm } from '@/components/auth/credentials-form';
 
 export default function SignInScreen(): ReactNode {
   return (
-    <AuthPage title="Wagalong" subtitle="See who’s out to play.">
+    <AuthPage title="Wagalong" titleVariant="wordmark" subtitle="See who’s out to play.">
       <CredentialsForm mode="sign-in" />
       <AuthLink
         prompt="New here?"

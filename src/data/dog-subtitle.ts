@@ -16,5 +16,5 @@ export function formatDogSubtitle(dog: DogCard): string {
 /** For example "Siberian Husky · 3 years · Large". */
 export function formatDogDetails(dog: DogDetails, now: Date): string {
   const age = dog.birth_date && formatAge(dog.birth_date, now);
-  return [dog.breed, age, SIZE_LABELS[dog.size]].filter(Boolean).join(' · ');
+  return [formatBreed(dog), age, dog.breed && SIZE_LABELS[dog.size]].filter(Boolean).join(' · ');
 }

@@ -30,6 +30,12 @@ test('a profile shows the details of its dog', async () => {
   }
 });
 
+test('a dog without a breed is described by its size', async () => {
+  await renderProfile({ breed: null });
+
+  expect(screen.getByText('Large dog')).toBeOnTheScreen();
+});
+
 test('"Wagging now" is shown only while online', async () => {
   await renderProfile({ is_wagging: true });
   expect(screen.getByText('Wagging now')).toBeOnTheScreen();

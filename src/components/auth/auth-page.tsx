@@ -8,7 +8,7 @@ import { Mascot } from '@/components/mascot/mascot';
 import { PawPattern } from '@/components/mascot/paw-pattern';
 import { AppText } from '@/components/ui/app-text';
 import { useContentPadding } from '@/components/ui/use-content-padding';
-import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, sizes, spacing, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 /** The mascot gets the height that the title and a form of this height leave, within limits. */
@@ -18,9 +18,19 @@ const MAX_MASCOT_SIZE = 220;
 /** Room below the focused input for the next input and the submit button. */
 const KEYBOARD_CLEARANCE = 3 * sizes.control + spacing.xxl;
 
-type AuthPageProps = { title: string; subtitle: string; children: ReactNode };
+type AuthPageProps = {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle: string;
+  children: ReactNode;
+};
 
-export function AuthPage({ title, subtitle, children }: AuthPageProps): ReactNode {
+export function AuthPage({
+  title,
+  titleVariant = 'display',
+  subtitle,
+  children,
+}: AuthPageProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const padding = useContentPadding();
@@ -56,7 +66,7 @@ export function AuthPage({ title, subtitle, children }: AuthPageProps): ReactNod
           <View style={styles.titles}>
             <AppText
               role="heading"
-              variant="wordmark"
+              variant={titleVariant}
               align="center"
               maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >

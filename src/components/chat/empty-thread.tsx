@@ -9,12 +9,14 @@ import type { Chat } from '@/hooks/use-chat';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 export function EmptyThread({ dog, missingQuery }: Pick<Chat, 'dog' | 'missingQuery'>): ReactNode {
-  const { paddingHorizontal } = useContentPadding();
+  const { paddingHorizontal, paddingBottom } = useContentPadding();
   const isOnline = useIsOnline();
   const canWriteOffline = !isOnline && dog !== null;
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingHorizontal }, !dog && { paddingBottom }]}
+    >
       {missingQuery && !canWriteOffline ? (
         <QueryFallback query={missingQuery} skeleton={<MessageSkeletons />} />
       ) : (

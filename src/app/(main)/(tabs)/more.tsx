@@ -25,7 +25,7 @@ export default function MoreScreen(): ReactNode {
           <SettingsRow
             icon="settings"
             label="Settings"
-            subtitle="Who sees you, alerts and home area"
+            subtitle="Visibility, alerts and home area"
             onPress={() => router.push('/settings')}
           />
           <SettingsRow
