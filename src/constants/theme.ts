@@ -95,7 +95,7 @@ export const sizes = {
   maxContentWidth: 620,
 } as const;
 
-/** The largest text scale inside headers, the tab bar and badges, whose height is fixed. */
+/** The largest text scale where the space is fixed: headers, tabs, badges and names on cards. */
 export const MAX_FIXED_FONT_SCALE = 1.2;
 
 export const fontSources = { Fredoka_600SemiBold, ...Ionicons.font };

@@ -16,9 +16,13 @@ export function summarizeTags(temperament: Temperament[]): string[] {
   return [...firstLabels, `+${labels.length - firstLabels.length} more`];
 }
 
+export function isLongName(name: string): boolean {
+  return name.length > MAX_DISPLAY_NAME_LENGTH;
+}
+
 /** A long name is set smaller, so that it leaves room for the picture. */
 export function getNameVariant(name: string): TextVariant {
-  return name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'title';
+  return isLongName(name) ? 'title' : 'display';
 }
 
 /** The front of a card as a screen reader speaks it. */

@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Tag, TagList } from '@/components/ui/tag';
 import { useContentPadding } from '@/components/ui/use-content-padding';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { getNameVariant } from '@/data/card-labels';
 import { formatRoughDistance } from '@/data/distance';
 import { listTemperamentLabels } from '@/data/dog-labels';
 import { formatDogDetails } from '@/data/dog-subtitle';
@@ -29,7 +30,7 @@ export function ProfileHeader({ dog, pictureHeight }: ProfileHeaderProps): React
       <DetailsPanel>
         <View style={styles.summary}>
           <View style={styles.nameRow}>
-            <AppText role="heading" variant="display" style={styles.name}>
+            <AppText role="heading" variant={getNameVariant(dog.name)} style={styles.name}>
               {dog.name}
             </AppText>
             {dog.is_wagging && isLive && <Tag tone="success" icon="paw" label="Wagging now" />}

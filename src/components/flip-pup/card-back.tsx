@@ -9,7 +9,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { TagList } from '@/components/ui/tag';
-import { radii, spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { getNameVariant } from '@/data/card-labels';
 import { formatRoughDistance } from '@/data/distance';
 import { formatAge, listTemperamentLabels, SIZE_LABELS } from '@/data/dog-labels';
@@ -31,7 +31,11 @@ export function CardBack({ card, onFlip, onBlock }: CardBackProps): ReactNode {
           <View style={[styles.header, { backgroundColor: colors.primaryTint }]}>
             <Avatar dog={card} size={84} ring="card" />
             <View style={styles.headerText}>
-              <AppText role="heading" variant={getNameVariant(card.name)}>
+              <AppText
+                role="heading"
+                variant={getNameVariant(card.name)}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              >
                 {card.name}
               </AppText>
               {card.breed ? <AppText variant="callout">{card.breed}</AppText> : null}

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { DogPicture } from '@/components/ui/dog-picture';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tag, TagList } from '@/components/ui/tag';
-import { spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, spacing } from '@/constants/theme';
 import { describeCard, getNameVariant, REQUESTER_LABEL, summarizeTags } from '@/data/card-labels';
 import { formatRoughDistance } from '@/data/distance';
 import { formatAge, SIZE_LABELS } from '@/data/dog-labels';
@@ -62,7 +62,12 @@ export function CardFront({
       </View>
       <View style={styles.details}>
         <View style={styles.nameRow}>
-          <AppText variant={getNameVariant(card.name)} numberOfLines={2} style={styles.name}>
+          <AppText
+            variant={getNameVariant(card.name)}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {card.name}
           </AppText>
           {card.birth_date && (

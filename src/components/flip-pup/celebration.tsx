@@ -38,6 +38,13 @@ export function Celebration({ newMember, onDismiss }: CelebrationProps): ReactNo
     openChat(newMember.id);
   }
 
+  const buttons = (
+    <>
+      <Button label="Say hi" icon="chatbubble" onPress={openMemberChat} />
+      <Button label="Keep flipping" variant="secondary" onPress={onDismiss} />
+    </>
+  );
+
   return (
     <Animated.View
       role="dialog"
@@ -47,7 +54,7 @@ export function Celebration({ newMember, onDismiss }: CelebrationProps): ReactNo
       entering={FadeIn.duration(180)}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface, paddingTop: insets.top }]}
     >
-      <ScrollContent>
+      <ScrollContent footer={buttons} footerBackground="surface">
         <View style={styles.message}>
           <CelebrationArt myDog={myDog} newMember={newMember} />
           <AppText variant="overline" color="textAccent" align="center" style={styles.overline}>
@@ -60,10 +67,6 @@ export function Celebration({ newMember, onDismiss }: CelebrationProps): ReactNo
             {`${newMember.name} added ${myDog.name} too.\nTime to plan your first play date.`}
           </AppText>
         </View>
-        <View style={styles.actions}>
-          <Button label="Say hi" icon="chatbubble" onPress={openMemberChat} />
-          <Button label="Keep flipping" variant="secondary" onPress={onDismiss} />
-        </View>
       </ScrollContent>
     </Animated.View>
   );
@@ -72,5 +75,4 @@ export function Celebration({ newMember, onDismiss }: CelebrationProps): ReactNo
 const styles = StyleSheet.create({
   message: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   overline: { marginTop: spacing.sm },
-  actions: { gap: spacing.md },
 });

@@ -6,7 +6,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { spacing } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE, spacing } from '@/constants/theme';
+import { isLongName } from '@/data/card-labels';
 import { useMe } from '@/hooks/use-me';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -19,7 +20,10 @@ export function MyDogCard(): ReactNode {
     <Card style={[styles.card, { backgroundColor: colors.surface }]}>
       <Avatar dog={dog} size={AVATAR_SIZE} ring="primary" />
       <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText
+          variant={isLongName(dog.name) ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {dog.name}
         </AppText>
         {dog.breed ? (

@@ -40,7 +40,7 @@ export function Chip({
     >
       <View style={[styles.pill, icon && styles.pillWithIcon, pillColors]}>
         {icon && <Icon name={icon} size={16} color={labelColor} />}
-        <AppText variant="calloutStrong" color={labelColor} style={styles.label}>
+        <AppText variant="calloutStrong" color={labelColor} align="center" style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -51,6 +51,7 @@ export function Chip({
 const styles = StyleSheet.create({
   touchTarget: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '@/components/ui/use-content-padding';
-import { sizes, spacing } from '@/constants/theme';
+import { type ColorToken, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Room below the focused input for its error message. */
@@ -14,10 +14,15 @@ const BUTTON_CLEARANCE = sizes.control + spacing.xl;
 type ScrollContentProps = {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
   footer?: ReactNode;
+  footerBackground?: ColorToken;
   children: ReactNode;
 };
 
-export function ScrollContent({ footer, children }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  footer,
+  footerBackground = 'background',
+  children,
+}: ScrollContentProps): ReactNode {
   const { colors } = useTheme();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -39,7 +44,7 @@ export function ScrollContent({ footer, children }: ScrollContentProps): ReactNo
         <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, padding, { backgroundColor: colors.background }]}
+            style={[styles.footer, padding, { backgroundColor: colors[footerBackground] }]}
           >
             {footer}
           </View>
