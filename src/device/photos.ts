@@ -41,7 +41,11 @@ export const photoService: PhotoService = {
   resolvePhotoUri: (uri) => getPhotoFile(uri).uri,
   async createUploadForm(photo) {
     const form = new FormData();
-    form.append('file', { uri: getPhotoFile(photo.uri).uri, name: 'photo.jpg', type: 'image/jpeg' });
+    form.append('file', {
+      uri: getPhotoFile(photo.uri).uri,
+      name: 'photo.jpg',
+      type: 'image/jpeg',
+    });
     return form;
   },
 

@@ -102,6 +102,15 @@ test('a picked photo is deleted from the phone after saving', async () => {
   expect(services.storedPhotoUris.size).toBe(0);
 });
 
+test('a double tap picks one photo', async () => {
+  const { services } = await renderApp('/edit-dog');
+  const pickPhoto = jest.spyOn(services.photos, 'pickPhoto');
+  pickPhoto.mockReturnValue(new Promise(() => undefined));
+  await pressButton('Gallery');
+  await pressButton('Gallery');
+  expect(pickPhoto).toHaveBeenCalledTimes(1);
+});
+
 test('a denied camera offers the system settings', async () => {
   const services = createFakeServices({ cameraAnswer: 'denied' });
   await renderApp('/edit-dog', { services });
