@@ -26,6 +26,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // A worker's heap grows with every file that renders the app.
+  workerIdleMemoryLimit: '1500MB',
   // With a cold cache, a file's first render transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -9,6 +9,11 @@ import { advanceTime, setOnline } from '../support/environment';
 import { pressButton } from '../support/render-app';
 import { closeSheetWithButton } from '../support/sheets';
 
+// Minutes of fake time would otherwise run thousands of the mascot's frames.
+jest.mock('@/components/ui/use-animation-loop', () => ({
+  useAnimationLoop: () => jest.requireActual('react-native-reanimated').useSharedValue(0),
+}));
+
 async function saveNote(note: string) {
   await pressButton('Add a note');
   fireEvent.changeText(screen.getByLabelText('Note'), note);
