@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { encodeJpeg, pickRawPhoto } from '@/lib/pick-photo';
-import type { LocalPhoto, PhotoService } from '@/lib/services';
+import type { PhotoService } from '@/lib/services';
 
 declare global {
   interface FormData {
