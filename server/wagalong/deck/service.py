@@ -78,9 +78,12 @@ def select_deck_page() -> AnySelect:
     )
 
 
-def select_eligible_dogs() -> Select[UUID]:
+def select_skipped_ids() -> Select[UUID]:
+    return select(Skip.skipped_dog).where(Skip.dog_id == VIEWER_ID, Skip.until > NOW)
+
+
+def select_eligible_dogs(skipped_ids: Select[UUID]) -> Select[UUID]:
     # NOT IN reads a list once into a hash table; NOT EXISTS would probe an index for every dog.
-    skipped_ids = select(Skip.skipped_dog).where(Skip.dog_id == VIEWER_ID, Skip.until > NOW)
     requested_ids = select(PackRequest.to_dog).where(is_unrepeatable_request(VIEWER_ID, NOW))
     return (
         select(Dog.id)
@@ -103,8 +106,10 @@ def select_requester_ids() -> Select[UUID]:
 
 def select_requesters() -> Select[UUID, int]:
     rank = literal(REQUESTER_RANK).label("rank")
+    # Requesters are few, so one index probe for each costs less than reading every skip.
+    requester_skip = select_skipped_ids().where(Skip.skipped_dog == Dog.id)
     return (
-        select_eligible_dogs()
+        select_eligible_dogs(requester_skip)
         .add_columns(rank)
         .where(
             Dog.id.in_(select_requester_ids()),
@@ -118,7 +123,7 @@ def select_nearest() -> Select[UUID, int]:
     """Reads cell by cell, nearest first, and stops after the cell that fills the page."""
     cells = build_nearby_cell_table()
     cell_dogs = (
-        select_eligible_dogs()
+        select_eligible_dogs(select_skipped_ids())
         .where(
             Dog.home_cell == cells.c.cell,
             Dog.id.not_in(select_requester_ids()),
