@@ -181,6 +181,14 @@ def upgrade() -> None:
         postgresql_include=["all_words"],
     )
     op.create_index(
+        "ix_dog_name_words_several_words",
+        "dog_name_words",
+        ["word", "dog_id"],
+        unique=False,
+        postgresql_include=["all_words", "home_cell"],
+        postgresql_where=sa.text("all_words <> (' ' || word)"),
+    )
+    op.create_index(
         op.f("ix_dog_name_words_word_dog_id"),
         "dog_name_words",
         ["word", "dog_id"],
@@ -575,6 +583,7 @@ def downgrade() -> None:
         table_name="dog_name_words",
         postgresql_include=["all_words", "home_cell"],
     )
+    op.drop_index("ix_dog_name_words_several_words", table_name="dog_name_words")
     op.drop_index(
         op.f("ix_dog_name_words_home_cell_word_dog_id"),
         table_name="dog_name_words",

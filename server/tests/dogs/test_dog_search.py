@@ -9,6 +9,7 @@ MATCHES = [
     ("Scout", "scout!"),
     ("Scout", "\uff53\uff43"),
     ("Scout", "\u200bsco"),
+    ("Scout", "scout sc"),
     ("Sir Biscuit", "bis"),
     ("Sir Biscuit", "sir   b"),
     ("Sir Biscuit", "biscuit sir"),

@@ -30,7 +30,7 @@ from wagalong.context import Context
 from wagalong.dogs.queries import build_search_result, select_dogs_with_relation
 from wagalong.dogs.schemas import DogSearchResult
 from wagalong.geo import build_nearby_cell_table, list_nearby_cells
-from wagalong.models.dog import Dog, DogNameWord
+from wagalong.models.dog import HAS_SEVERAL_WORDS, Dog, DogNameWord
 from wagalong.pagination import FETCH_LIMIT, LAST_ID, Page, Paginator
 from wagalong.statements import VIEWER_ID, AnySelect, execute_for_viewer
 from wagalong.visibility import is_hidden_from
@@ -83,7 +83,8 @@ async def search_dogs(
     prefixes = split_search_words(name)
     if not prefixes:
         return Page(items=[], next_cursor=None)
-    longest_prefix, *other_prefixes = sorted(prefixes, key=len, reverse=True)
+    longest_prefix = max(prefixes, key=len)
+    other_prefixes = [prefix for prefix in prefixes if not longest_prefix.startswith(prefix)]
     first_key = (0, longest_prefix, UUID(int=0))
     last_key = paginator.decode_cursor(SORT_KEY) or first_key
     last_rank, last_word, last_id = last_key
@@ -91,7 +92,7 @@ async def search_dogs(
     result = await execute_for_viewer(
         context,
         viewer,
-        select_search_page(),
+        select_search_page(requires_several_words=bool(other_prefixes)),
         prefix=longest_prefix,
         other_patterns=[build_prefix_pattern(prefix) for prefix in other_prefixes],
         nearby_cells=list_nearby_cells(viewer.home_cell),
@@ -110,8 +111,12 @@ async def search_dogs(
 
 
 @cache
-def select_search_page() -> AnySelect:
-    candidates = union_all(select_nearby_matches(), select_distant_matches()).subquery()
+def select_search_page(*, requires_several_words: bool) -> AnySelect:
+    distant_matches = select_distant_matches()
+    if requires_several_words:
+        # Implied by OTHER_PATTERNS. It lets the planner use the partial index.
+        distant_matches = distant_matches.where(HAS_SEVERAL_WORDS)
+    candidates = union_all(select_nearby_matches(), distant_matches).subquery()
     return (
         select_dogs_with_relation()
         .add_columns(candidates.c.rank, candidates.c.word)

@@ -2,12 +2,14 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wagalong.models.base import Base, DogReference, PrimaryKey, UserReference
 from wagalong.models.media import build_media_url
+
+HAS_SEVERAL_WORDS = text("all_words <> (' ' || word)")
 
 
 class DogSize(StrEnum):
@@ -54,6 +56,13 @@ class DogNameWord(Base):
     __table_args__ = (
         Index(None, "word", "dog_id", postgresql_include=["all_words", "home_cell"]),
         Index(None, "home_cell", "word", "dog_id", postgresql_include=["all_words"]),
+        Index(
+            "ix_dog_name_words_several_words",
+            "word",
+            "dog_id",
+            postgresql_include=["all_words", "home_cell"],
+            postgresql_where=HAS_SEVERAL_WORDS,
+        ),
     )
 
     dog_id: Mapped[DogReference] = mapped_column(primary_key=True)
