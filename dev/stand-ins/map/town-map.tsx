@@ -1,6 +1,5 @@
 import { type CSSProperties, type ReactNode, useImperativeHandle, useState } from 'react';
 import {
-  type LayoutChangeEvent,
   StyleSheet,
   useColorScheme,
   useWindowDimensions,
@@ -73,11 +72,6 @@ export function TownMap({
     },
   }));
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // An inactive tab is `display: none`, and measures 0.
-    if (layout.height > 0) setSize(layout);
-  }
-
   function getMarkerStyle(marker: MapMarker): ViewStyle {
     const point = projectPosition(origin, marker.position);
     return {
@@ -121,7 +115,10 @@ export function TownMap({
       }
     >
       <GestureDetector gesture={gesture}>
-        <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onLayout={(event) => setSize(event.nativeEvent.layout)}
+        >
           <svg
             aria-hidden
             width="100%"
