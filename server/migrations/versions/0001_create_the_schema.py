@@ -315,14 +315,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["skipped_dog"], ["dogs.id"], name=op.f("fk_skips_skipped_dog"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("dog_id", "skipped_dog", name=op.f("pk_skips")),
-    )
-    op.create_index(
-        op.f("ix_skips_dog_id_until"),
-        "skips",
-        ["dog_id", "until"],
-        unique=False,
-        postgresql_include=["skipped_dog"],
+        sa.PrimaryKeyConstraint(
+            "dog_id", "skipped_dog", name=op.f("pk_skips"), postgresql_include=["until"]
+        ),
     )
     op.create_index(op.f("ix_skips_skipped_dog"), "skips", ["skipped_dog"], unique=False)
     op.create_index(op.f("ix_skips_until"), "skips", ["until"], unique=False)
@@ -556,9 +551,6 @@ def downgrade() -> None:
     op.drop_table("wag_alerts")
     op.drop_index(op.f("ix_skips_until"), table_name="skips")
     op.drop_index(op.f("ix_skips_skipped_dog"), table_name="skips")
-    op.drop_index(
-        op.f("ix_skips_dog_id_until"), table_name="skips", postgresql_include=["skipped_dog"]
-    )
     op.drop_table("skips")
     op.drop_index(
         op.f("ix_posts_home_cell_created_at_id"), table_name="posts", postgresql_include=["dog_id"]
