@@ -1,9 +1,8 @@
 from collections.abc import Sequence
 
-from sqlalchemy import (
-    select,
-)
+from sqlalchemy import select
 
+from wagalong.dogs.views import DOG_SUMMARY_COLUMNS, build_dog_summary
 from wagalong.models.dog import Dog
 from wagalong.models.media import Media, build_media_url
 from wagalong.models.post import Post
@@ -17,7 +16,11 @@ def select_posts() -> AnySelect:
     """The rows that build_post_view reads."""
     return (
         select(
-            Post, Dog, Media.width, Media.height, is_in_pack_of(VIEWER_ID).label("is_pack_member")
+            Post,
+            *DOG_SUMMARY_COLUMNS,
+            Media.width,
+            Media.height,
+            is_in_pack_of(VIEWER_ID).label("is_pack_member"),
         )
         .join_from(Post, Dog)
         .join(Media, Media.id == Post.image_id)
@@ -30,7 +33,7 @@ def build_post_view(row: AnyRow) -> PostView:
         id=post.id,
         client_id=post.client_id,
         dog_id=post.dog_id,
-        dog=row.Dog,
+        dog=build_dog_summary(row),
         is_pack_member=row.is_pack_member,
         image_url=build_media_url(post.image_id),
         image_width=row.width,
