@@ -1,11 +1,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    Select,
-    bindparam,
-    select,
-)
+from sqlalchemy import Select, bindparam, select
 
 from wagalong.context import Context
 from wagalong.errors import ErrorCode, NotFoundError

@@ -1,8 +1,6 @@
 from functools import cache
 
-from sqlalchemy import (
-    select,
-)
+from sqlalchemy import select
 
 from wagalong.context import Context
 from wagalong.geo import CENTER, Position, build_center_parameters

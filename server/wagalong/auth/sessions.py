@@ -6,13 +6,7 @@ from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    bindparam,
-    delete,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 
 from wagalong.context import Context
 from wagalong.errors import ErrorCode, ForbiddenError, UnauthorizedError

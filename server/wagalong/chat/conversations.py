@@ -1,14 +1,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    Uuid,
-    bindparam,
-    exists,
-    func,
-    select,
-    true,
-)
+from sqlalchemy import Uuid, bindparam, exists, func, select, true
 from sqlalchemy.orm import aliased
 
 from wagalong.chat.queries import (

@@ -2,12 +2,7 @@ from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    Select,
-    bindparam,
-    select,
-    update,
-)
+from sqlalchemy import Select, bindparam, select, update
 
 from wagalong.chat.queries import has_member, is_other_member, is_unread_by
 from wagalong.chat.schemas import MessageInput, MessageView

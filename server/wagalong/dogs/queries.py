@@ -2,11 +2,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    Select,
-    bindparam,
-    select,
-)
+from sqlalchemy import Select, bindparam, select
 
 from wagalong.context import Context
 from wagalong.dogs.schemas import DogSearchResult, PackRelation

@@ -2,12 +2,7 @@ from datetime import date, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    and_,
-    bindparam,
-    delete,
-    or_,
-)
+from sqlalchemy import and_, bindparam, delete, or_
 from sqlalchemy.dialects.postgresql import insert
 
 from wagalong.context import Context
@@ -22,12 +17,7 @@ from wagalong.models.user import User
 from wagalong.models.wag import WagStatus
 from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
 from wagalong.viewers import VIEWER, get_position_parameters
-from wagalong.visibility import (
-    is_hidden_from,
-    is_pin_visible_to,
-    is_wagging,
-    is_wagging_in_pack_of,
-)
+from wagalong.visibility import is_hidden_from, is_pin_visible_to, is_wagging, is_wagging_in_pack_of
 
 EARLIEST_BIRTH_DATE = date(1990, 1, 1)
 # The owner's calendar can be this far ahead of UTC.

@@ -1,10 +1,6 @@
 """Copies reported text, so that deleting the content does not erase the evidence."""
 
-from sqlalchemy import (
-    ColumnElement,
-    exists,
-    select,
-)
+from sqlalchemy import ColumnElement, exists, select
 
 from wagalong.chat.queries import is_conversation_between
 from wagalong.context import Context

@@ -5,16 +5,7 @@ from functools import cache
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    and_,
-    bindparam,
-    delete,
-    or_,
-    select,
-    update,
-)
+from sqlalchemy import ColumnElement, Select, and_, bindparam, delete, or_, select, update
 
 from wagalong.auth.sessions import Account
 from wagalong.chat.queries import is_listed_for, is_other_member

@@ -2,16 +2,7 @@ from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    Boolean,
-    Text,
-    and_,
-    bindparam,
-    delete,
-    func,
-    select,
-    tuple_,
-)
+from sqlalchemy import Boolean, Text, and_, bindparam, delete, func, select, tuple_
 
 from wagalong.context import Context
 from wagalong.dogs.views import DOG_SUMMARY_COLUMNS, build_dog_summary
@@ -24,12 +15,7 @@ from wagalong.pack.schemas import PackMember
 from wagalong.pagination import FETCH_LIMIT, LAST_ID, Page, Paginator
 from wagalong.realtime import Event
 from wagalong.statements import NOW, VIEWER_ID, AnySelect, execute_for_viewer
-from wagalong.visibility import (
-    is_hidden_from,
-    is_in_pack_of,
-    is_wagging,
-    select_pack_member_ids,
-)
+from wagalong.visibility import is_hidden_from, is_in_pack_of, is_wagging, select_pack_member_ids
 
 SORT_KEY = TypeAdapter(tuple[bool, str, UUID])
 FIRST_KEY = (False, "", UUID(int=0))

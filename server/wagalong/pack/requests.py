@@ -2,13 +2,7 @@ from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    delete,
-    exists,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, delete, exists, select
 
 from wagalong.context import Context
 from wagalong.dogs.queries import get_visible_dog

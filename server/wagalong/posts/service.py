@@ -2,10 +2,7 @@ import re
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    select,
-)
+from sqlalchemy import bindparam, select
 
 from wagalong.context import Context
 from wagalong.dogs.queries import get_visible_dog

@@ -1,11 +1,6 @@
 from functools import cache
 
-from sqlalchemy import (
-    Select,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import Select, bindparam, func, select
 
 from wagalong.chat.queries import is_listed_for, is_other_member, is_unread_by
 from wagalong.context import Context

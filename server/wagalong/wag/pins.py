@@ -2,15 +2,7 @@ from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    Boolean,
-    Double,
-    bindparam,
-    func,
-    select,
-    tuple_,
-    union,
-)
+from sqlalchemy import Boolean, Double, bindparam, func, select, tuple_, union
 
 from wagalong.context import Context
 from wagalong.dogs.views import DOG_SUMMARY_COLUMNS, build_dog_summary

@@ -3,15 +3,7 @@ from datetime import datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Executable,
-    bindparam,
-    literal,
-    select,
-    union_all,
-    update,
-)
+from sqlalchemy import ColumnElement, Executable, bindparam, literal, select, union_all, update
 
 from wagalong.context import Context
 from wagalong.errors import ConflictError, ErrorCode, UnauthorizedError
