@@ -101,6 +101,13 @@ async def test_ones_own_dog_is_left_out(biscuit):
     assert await search_ids(biscuit, "biscuit") == []
 
 
+@pytest.mark.parametrize(("name", "text"), [("Sir Biscuit", "bis sir"), ("Scout", "scout sc")])
+async def test_several_words_find_a_dog_that_is_not_nearby(biscuit, create_owner, name, text):
+    other = await create_owner(name, home=None)
+
+    assert await search_ids(biscuit, text) == [other.dog_id]
+
+
 async def test_a_dog_with_two_matching_words_is_listed_once(biscuit, create_owner):
     other = await create_owner("Bella Belle")
 
